@@ -1,0 +1,45 @@
+import hashlib
+from datetime import timedelta
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from bydusk.clock import get_current_time
+from bydusk.errors import AuthenticationError
+from bydusk.models import User, UserSession
+from bydusk.tokens import generate_token
+
+SESSION_LIFETIME = timedelta(days=180)
+# Limits the sliding expiry to one write per session per interval.
+SESSION_RENEWAL_INTERVAL = timedelta(days=1)
+
+
+def hash_session_token(session_token: str) -> str:
+    return hashlib.sha256(session_token.encode()).hexdigest()
+
+
+def issue_session_token(session: Session, user: User) -> str:
+    session_token = generate_token()
+    session.add(
+        UserSession(
+            token_hash=hash_session_token(session_token),
+            user=user,
+            expires_at=get_current_time() + SESSION_LIFETIME,
+        )
+    )
+    return session_token
+
+
+def authenticate_session_token(session: Session, session_token: str) -> UserSession:
+    now = get_current_time()
+    user_session = session.scalar(
+        select(UserSession).where(
+            UserSession.token_hash == hash_session_token(session_token),
+            UserSession.expires_at > now,
+        )
+    )
+    if user_session is None:
+        raise AuthenticationError("invalid_session", "Please sign in again.")
+    if user_session.expires_at < now + SESSION_LIFETIME - SESSION_RENEWAL_INTERVAL:
+        user_session.expires_at = now + SESSION_LIFETIME
+    return user_session
