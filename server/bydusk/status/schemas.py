@@ -2,6 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 
 from pydantic import BaseModel, Field
+from pydantic.json_schema import SkipJsonSchema
 
 from bydusk.fields import OptionalNote
 from bydusk.models import DeliveryStatus, TripState
@@ -38,6 +39,8 @@ class StatusFact(BaseModel):
     label: str
     value: str
     is_copyable: bool
+    # Start of the elapsed time that `value` mentions, which the web page keeps counting.
+    elapsed_since: SkipJsonSchema[datetime | None] = Field(None, exclude=True)
 
 
 class StatusContact(BaseModel):

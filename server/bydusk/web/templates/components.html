@@ -1,0 +1,47 @@
+{% macro icon(name) -%}
+<svg class="icon" aria-hidden="true"><use href="#icon-{{ name }}"/></svg>
+{%- endmacro %}
+
+{% macro dusk_illustration() %}
+<svg class="hero-illustration" viewBox="0 0 1600 130" preserveAspectRatio="xMidYMin slice" aria-hidden="true">
+  <circle cx="905" cy="46" r="42" fill="#fff" opacity=".14"/>
+  <circle cx="905" cy="46" r="25" fill="#fbbf24"/>
+  <path fill="#1d4ed8" d="M0 62l90-30 80 34 110-46 100 48 70-24 90 26 66-10 46-24 36 18 60-34 54 38 38-16 58 28 48-22 54 22 100-44 90 40 80-26 90 30 120-46 120 42v64H0z"/>
+  <path fill="#1e40af" d="M0 88l140-24 120 26 150-18 130 18 66-8 62-16 62 22 80-24 80 26 56-12 64 10 130-22 150 24 160-22 150 20v42H0z"/>
+  <path fill="#172554" d="M0 104q150-16 300 0t300 0q100-16 200 0t200 0q150-16 300 0t300 0v26H0z"/>
+</svg>
+{% endmacro %}
+
+{# severity is a StatusSeverity value. The caller's content is the sentence under the headline. #}
+{% macro hero(headline, severity="info") %}
+<header id="hero" class="hero hero-{{ severity }}" data-region>
+  <div class="hero-text">
+    <p class="brand">{{ icon("sunset") }}Bydusk</p>
+    <h1>{{ headline }}</h1>
+    <p class="hero-summary">{{ caller() }}</p>
+  </div>
+  {% if severity == "info" %}{{ dusk_illustration() }}{% endif %}
+</header>
+{% endmacro %}
+
+{% macro icon_row(icon_name, title) %}
+<li class="icon-row">
+  <span class="icon-disc">{{ icon(icon_name) }}</span>
+  <div><strong>{{ title }}</strong><p class="secondary">{{ caller() }}</p></div>
+</li>
+{% endmacro %}
+
+{% macro notice(severity, role=none) %}
+{% set icon_names = {"info": "info", "success": "circle-check"} %}
+<div class="notice tint-{{ severity }}"{{ {"role": role} | xmlattr }}>
+  {{ icon(icon_names.get(severity, "triangle-alert")) }}
+  <p>{{ caller() }}</p>
+</div>
+{% endmacro %}
+
+{% macro footer() %}
+<footer class="footer">
+  <p>Bydusk is not an emergency service and never calls anyone. Notices can fail, and a position can be hours old.</p>
+  {% if caller is defined %}{{ caller() }}{% endif %}
+</footer>
+{% endmacro %}
