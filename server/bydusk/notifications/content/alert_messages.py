@@ -1,0 +1,159 @@
+"""Notices to a contact while a trip is overdue.
+
+Any of them can be the first that its recipient reads, so each has the dispatcher facts.
+"""
+
+from bydusk.formatting import format_decimal_degrees, format_duration, format_instant
+from bydusk.models import EventKind, TripEvent
+from bydusk.notifications.content.context import ContactContext, TripSnapshot
+from bydusk.notifications.content.envelopes import build_status_link
+from bydusk.notifications.content.message import Message, Note, Section
+from bydusk.notifications.content.phrases import (
+    build_note_push_sentences,
+    describe_action,
+    describe_due_time,
+    format_contact_names,
+    format_inline,
+    format_return_time,
+    format_traveller_name,
+)
+from bydusk.status.facts import build_dispatcher_prompts, build_suggested_steps
+from bydusk.status.schemas import StatusSeverity
+
+MAX_LISTED_ACTION_COUNT = 5
+
+
+def build_overdue_message(context: ContactContext) -> Message:
+    trip = context.snapshot.trip
+    headline = f"{format_traveller_name(trip)} is overdue"
+    return build_alert_message(
+        context,
+        subject=f"{headline}: please try to reach them now (due {format_return_time(trip)})",
+        headline=headline,
+        summary=f"{describe_due_time(trip)} {describe_response(context.snapshot)}",
+    )
+
+
+def build_overdue_repeat_message(context: ContactContext) -> Message:
+    snapshot = context.snapshot
+    headline = f"{format_traveller_name(snapshot.trip)} is still overdue"
+    delay_label = format_duration(snapshot.now - snapshot.trip.return_at)
+    response = describe_response(snapshot, "No one has recorded reaching them or calling for help.")
+    return build_alert_message(
+        context,
+        subject=f"{headline} after {delay_label}: please act now",
+        headline=headline,
+        summary=f"{describe_due_time(snapshot.trip)} {response}",
+    )
+
+
+def build_help_called_message(context: ContactContext) -> Message:
+    action = context.get_action(EventKind.HELP_CALLED)
+    name = format_traveller_name(context.snapshot.trip)
+    return build_action_message(
+        context,
+        action,
+        subject=f"{format_inline(action.actor)} called for help: {name} is still overdue",
+        headline=f"Help has been called for {name}",
+    )
+
+
+def build_reopened_message(context: ContactContext) -> Message:
+    action = context.get_action(EventKind.REOPENED)
+    headline = f"{format_traveller_name(context.snapshot.trip)} is overdue after all"
+    return build_action_message(
+        context,
+        action,
+        subject=f"{headline}: {format_inline(action.actor)} reopened the alert",
+        headline=headline,
+    )
+
+
+def build_action_message(
+    context: ContactContext, action: TripEvent, subject: str, headline: str
+) -> Message:
+    trip = context.snapshot.trip
+    summary = f"{describe_due_time(trip)} {describe_action(trip, action)}"
+    return build_alert_message(context, subject, headline, summary, action)
+
+
+def build_alert_message(
+    context: ContactContext,
+    subject: str,
+    headline: str,
+    summary: str,
+    action: TripEvent | None = None,
+) -> Message:
+    snapshot = context.snapshot
+    steps_section = build_steps_section(context)
+    return Message(
+        subject=subject,
+        severity=StatusSeverity.DANGER,
+        headline=headline,
+        summary=summary,
+        sections=[
+            steps_section,
+            *build_action_sections(snapshot),
+            build_dispatcher_section(snapshot),
+            Section("When you call", paragraphs=build_dispatcher_prompts(snapshot.trip)),
+        ],
+        push_sentences=[
+            *(build_note_push_sentences(action) if action else steps_section.steps),
+            f"Start point: {format_inline(snapshot.trip.start_label)}.",
+            describe_last_position(snapshot),
+        ],
+    )
+
+
+def describe_response(snapshot: TripSnapshot, default: str = "It may only be a delay.") -> str:
+    """Describe the latest contact action, or return `default` if there is none."""
+    if not snapshot.contact_actions:
+        return default
+    return describe_action(snapshot.trip, snapshot.contact_actions[-1])
+
+
+def describe_last_position(snapshot: TripSnapshot) -> str:
+    position = snapshot.positions.last
+    if position is None:
+        return "No position reported."
+    coordinates = format_decimal_degrees(position.lat, position.lon)
+    time_label = format_instant(position.recorded_at, snapshot.trip.time_zone)
+    age_label = format_duration(snapshot.now - position.recorded_at)
+    return f"Last position: {coordinates} on {time_label} ({age_label} ago)."
+
+
+def describe_other_contacts(context: ContactContext) -> str:
+    own_link_id = context.trip_contact.contact_link_id
+    other_links = [link for link in context.snapshot.contact_links if link.id != own_link_id]
+    if not other_links:
+        return "You are the only contact for this trip."
+    return f"We’re also telling {format_contact_names(other_links)}, who may not have seen it."
+
+
+def build_steps_section(context: ContactContext) -> Section:
+    page_content = "the map and a departure photo" if context.snapshot.has_photo else "the map"
+    return Section(
+        "What to do now",
+        steps=build_suggested_steps(context.snapshot.trip),
+        button=build_status_link(context),
+        hints=[
+            f"The page has {page_content}, and is where you record what you did.",
+            f"{describe_other_contacts(context)} Bydusk never calls anyone itself.",
+        ],
+    )
+
+
+def build_action_sections(snapshot: TripSnapshot) -> list[Section]:
+    notes = [
+        Note(describe_action(snapshot.trip, action), action.note)
+        for action in snapshot.contact_actions[-MAX_LISTED_ACTION_COUNT:]
+    ]
+    return [Section("What has been done", notes=notes)] if notes else []
+
+
+def build_dispatcher_section(snapshot: TripSnapshot) -> Section:
+    return Section(
+        "Read this to the dispatcher",
+        caption=f"As of {format_instant(snapshot.now, snapshot.trip.time_zone)}",
+        facts=snapshot.dispatcher_facts,
+    )

@@ -1,0 +1,61 @@
+"""The channel-independent form of a notice. Every string is plain text, never markup."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from bydusk.status.schemas import StatusFact, StatusSeverity
+
+
+@dataclass(frozen=True)
+class Link:
+    label: str
+    # Relative to settings.public_url.
+    path: str
+
+
+@dataclass(frozen=True)
+class Note:
+    caption: str | None = None
+    # A contact's own words, displayed as a quotation.
+    text: str | None = None
+
+
+@dataclass(frozen=True)
+class Section:
+    """One card of an email. Fields are displayed in declaration order."""
+
+    heading: str
+    caption: str | None = None
+    paragraphs: Sequence[str] = ()
+    notes: Sequence[Note] = ()
+    steps: Sequence[str] = ()
+    facts: Sequence[StatusFact] = ()
+    button: Link | None = None
+    hints: Sequence[str] = ()
+    is_warning: bool = False
+
+
+@dataclass(frozen=True)
+class Message:
+    subject: str
+    severity: StatusSeverity
+    # The email's heading and the push's title.
+    headline: str
+    # The email's first paragraph and the start of the push's body.
+    summary: str
+    sections: Sequence[Section]
+    # Sentences of the push's body after `summary`; a push has no sections.
+    push_sentences: Sequence[str] = ()
+    is_time_sensitive: bool = True
+
+
+@dataclass(frozen=True)
+class Envelope:
+    """The parts of a notice that depend on its recipient and not on its kind."""
+
+    # The app route that a tap on the push opens.
+    app_path: str
+    footer: str
+    footer_link: Link | None = None
+    # The target of an RFC 8058 one-click POST, relative to settings.public_url.
+    unsubscribe_path: str | None = None
