@@ -1,22 +1,83 @@
-from pydantic import SecretStr, field_validator
+"""Configuration. Each field is read from the variable env_prefix + name, in upper case."""
+
+from email.utils import parseaddr
+from typing import Annotated
+from urllib.parse import urlsplit
+
+from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
+from pydantic import AfterValidator, Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
-class Settings(BaseSettings):
-    """Configuration common to every entry, read from environment variables of the same names."""
+def validate_url_scheme(url: str, *schemes: str) -> None:
+    if (scheme := urlsplit(url).scheme) not in schemes:
+        raise ValueError(f"scheme must be one of {', '.join(schemes)}, got {scheme!r}")
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
-    database_url: str
+def validate_database_url(url: str) -> str:
+    validate_url_scheme(url, "postgresql", "postgres", "postgresql+psycopg")
+    return url
+
+
+def normalize_base_url(url: str) -> str:
+    validate_url_scheme(url, "https", "http")
+    return url.rstrip("/")
+
+
+def validate_mailbox(mailbox: str) -> str:
+    if "@" not in parseaddr(mailbox)[1]:
+        raise ValueError("must have the form 'Bydusk <alerts@example.com>'")
+    return mailbox
+
+
+def normalize_private_key(private_key: SecretStr) -> SecretStr:
+    """Accept a PEM document whose line breaks are literal or escaped."""
+    pem = private_key.get_secret_value().replace("\\n", "\n")
+    if not isinstance(load_pem_private_key(pem.encode(), None), EllipticCurvePrivateKey):
+        raise ValueError("must be the contents of a .p8 file with an elliptic-curve key")
+    return SecretStr(pem)
+
+
+BaseUrl = Annotated[str, AfterValidator(normalize_base_url)]
+PrivateKey = Annotated[SecretStr, AfterValidator(normalize_private_key)]
+
+
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+
+
+class Settings(EnvironmentSettings):
+    """Configuration common to every entry."""
+
+    database_url: Annotated[str, AfterValidator(validate_database_url)]
     smtp_url: SecretStr
-    public_url: str
-    mail_from: str
-    secret_key: SecretStr
-    smtp_connection_count: int = 10
+    public_url: BaseUrl
+    mail_from: Annotated[str, AfterValidator(validate_mailbox)]
+    secret_key: SecretStr = Field(min_length=32)
+    smtp_connection_count: PositiveInt = 10
     google_maps_static_key: str | None = None
     google_maps_signing_secret: SecretStr | None = None
 
-    @field_validator("public_url")
-    @classmethod
-    def strip_trailing_slash(cls, public_url: str) -> str:
-        return public_url.rstrip("/")
+
+class AppleSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="APPLE_")
+
+    # The Services ID, which is the audience of identity tokens in the web flow.
+    client_id: str
+    team_id: str
+    key_id: str
+    private_key: PrivateKey
+
+
+class GoogleSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="GOOGLE_")
+
+    client_id: str
+
+
+class WeatherSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="WEATHER_")
+
+    url: BaseUrl
+    api_key: SecretStr | None = None

@@ -1,7 +1,7 @@
 import hashlib
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from bydusk.clock import get_current_time
@@ -28,6 +28,14 @@ def issue_session_token(session: Session, user: User) -> str:
         )
     )
     return session_token
+
+
+def delete_expired_sessions(session: Session, user: User) -> None:
+    session.execute(
+        delete(UserSession).where(
+            UserSession.user_id == user.id, UserSession.expires_at <= get_current_time()
+        )
+    )
 
 
 def authenticate_session_token(session: Session, session_token: str) -> UserSession:

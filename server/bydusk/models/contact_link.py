@@ -44,6 +44,12 @@ class ContactLink(Base):
     invite_token: Mapped[str] = mapped_column(unique=True, default=generate_token)
     invited_at: Mapped[datetime] = mapped_column(default=get_current_time)
     accepted_at: Mapped[datetime | None]
+    # First decline or opt-out since the address last accepted. It outlasts a new invite or removal.
+    declined_at: Mapped[datetime | None]
 
     owner: Mapped[User] = relationship(foreign_keys=[owner_id])
     contact_user: Mapped[User | None] = relationship(foreign_keys=[contact_user_id])
+
+    @property
+    def invite_expires_at(self) -> datetime:
+        return self.invited_at + INVITE_LIFETIME

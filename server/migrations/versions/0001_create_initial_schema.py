@@ -65,6 +65,7 @@ def upgrade() -> None:
         sa.Column("invite_token", sa.Text(), nullable=False),
         sa.Column("invited_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("declined_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["contact_user_id"],
             ["users.id"],
@@ -141,6 +142,7 @@ def upgrade() -> None:
         sa.Column("overdue_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_notice_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("owner_confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_superseded", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("fk_trips_owner_id"), ondelete="CASCADE"
         ),
@@ -348,6 +350,15 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column(
+            "priority",
+            sa.Integer(),
+            sa.Computed(
+                "CASE WHEN kind IN ('overdue', 'reopened') AND contact_link_id IS NOT NULL THEN 0 WHEN kind IN ('invite', 'trip_plan') THEN 2 ELSE 1 END",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
             "status",
             sa.Enum(
                 "queued",
@@ -390,9 +401,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_deliveries_channel_next_attempt_at"),
+        "ix_deliveries_claim_order",
         "deliveries",
-        ["channel", "next_attempt_at"],
+        ["channel", "priority", "next_attempt_at", "sequence_number"],
         unique=False,
         postgresql_where=sa.text("status = 'queued'"),
     )
@@ -408,7 +419,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_deliveries_event_id"), table_name="deliveries")
     op.drop_index(op.f("ix_deliveries_contact_link_id"), table_name="deliveries")
     op.drop_index(
-        op.f("ix_deliveries_channel_next_attempt_at"),
+        "ix_deliveries_claim_order",
         table_name="deliveries",
         postgresql_where=sa.text("status = 'queued'"),
     )

@@ -1,0 +1,36 @@
+"""Links contacts to accounts by verified email. An owner is never their own contact."""
+
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.orm import Session
+
+from bydusk.changes import CONTACTS_CHANNEL, publish_changes
+from bydusk.models import ContactLink, ContactState, User
+
+
+def find_contact_user_id(session: Session, owner: User, contact_email: str) -> UUID | None:
+    """Return the newest account with contact_email. One address can have one per provider."""
+    return session.scalar(
+        select(User.id)
+        .where(User.email == contact_email, User.id != owner.id)
+        .order_by(User.created_at.desc())
+        .limit(1)
+    )
+
+
+def link_contacts_by_email(session: Session, user: User) -> None:
+    if user.email is None:
+        return
+    owner_ids = session.scalars(
+        update(ContactLink)
+        .where(
+            ContactLink.contact_email == user.email,
+            ContactLink.contact_user_id.is_(None),
+            ContactLink.owner_id != user.id,
+            ContactLink.state != ContactState.REMOVED,
+        )
+        .values(contact_user_id=user.id)
+        .returning(ContactLink.owner_id)
+    )
+    publish_changes(session, CONTACTS_CHANNEL, owner_ids)
