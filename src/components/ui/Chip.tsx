@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { CONTROL_MAX_FONT_SCALE } from '@/constants/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox';
+  accessibilityLabel?: string;
+}
+
+/** Grows to share the width of a `flex-row flex-wrap` parent. */
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = 'radio',
+  accessibilityLabel = label,
+}: ChipProps): ReactElement {
+  const stateClass = isSelected ? 'border-primary bg-primary-soft' : 'border-transparent bg-muted';
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      onPress={onPress}
+      className={`min-h-11 min-w-11 grow items-center justify-center rounded-chip border-[1.5px] px-0.5 ${stateClass}`}
+    >
+      <Text
+        variant="captionStrong"
+        color={isSelected ? 'primary-text' : 'content'}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
