@@ -1,0 +1,27 @@
+import { test as baseTest } from '@playwright/test';
+
+import { createApi, type Api } from './api';
+import { startInbox, type Inbox } from './inbox';
+import { startServer } from './server';
+
+export { expect } from '@playwright/test';
+
+export const test = baseTest.extend<{ api: Api }, { inbox: Inbox; serverUrl: string }>({
+  inbox: [
+    async ({}, provide) => {
+      const inbox = await startInbox();
+      await provide(inbox);
+      await inbox.stop();
+    },
+    { scope: 'worker' },
+  ],
+  serverUrl: [
+    async ({ inbox }, provide) => {
+      const server = await startServer(inbox.smtpUrl);
+      await provide(server.url);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  api: ({ serverUrl, inbox }, provide) => provide(createApi(serverUrl, inbox)),
+});
