@@ -1,8 +1,8 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from bydusk.models.base import Base
@@ -20,6 +20,8 @@ class TripState(StrEnum):
 
 
 RUNNING_STATES = (TripState.ACTIVE, TripState.OVERDUE)
+# Validity of a trip's status tokens after ended_at.
+STATUS_LINK_LIFETIME = timedelta(days=7)
 
 
 class StartPoint(Base):
@@ -75,6 +77,8 @@ class Trip(Base):
     next_notice_at: Mapped[datetime | None]
     # Set by the owner's "I'm back" on a trip that a contact resolved.
     owner_confirmed_at: Mapped[datetime | None]
+    # Set on a resolved trip when its owner starts another; it outlives the later trip's deletion.
+    is_superseded: Mapped[bool] = mapped_column(server_default=false())
 
     owner: Mapped[User] = relationship()
     contacts: Mapped[list["TripContact"]] = relationship(

@@ -1,7 +1,16 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import BaseModel, Field, OnErrorOmit
+from pydantic import (
+    AwareDatetime,
+    BaseModel,
+    Field,
+    OnErrorOmit,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+)
 
 from bydusk.fields import (
     GraceMinutes,
@@ -18,6 +27,17 @@ from bydusk.models import Channel, DeliveryStatus, EventKind, TripState
 MAX_POSITION_BATCH_SIZE = 500
 
 
+def convert_invalid_to_none(value: object, validate: ValidatorFunctionWrapHandler) -> object:
+    try:
+        return validate(value)
+    except ValidationError:
+        return None
+
+
+# For sensor data, whose errors must not reject the enclosing position or command.
+NONE_IF_INVALID = WrapValidator(convert_invalid_to_none)
+
+
 class TrackPoint(BaseModel, from_attributes=True):
     lat: Latitude
     lon: Longitude
@@ -30,7 +50,7 @@ class LabelledPoint(TrackPoint):
 class PositionReport(TrackPoint):
     accuracy_m: float = Field(ge=0, le=1_000_000, allow_inf_nan=False)
     recorded_at: Instant
-    battery_level: float | None = Field(None, ge=0, le=1)
+    battery_level: Annotated[float | None, Field(ge=0, le=1), NONE_IF_INVALID] = None
 
 
 class CreateTripRequest(BaseModel):
@@ -54,12 +74,12 @@ class ExtendTripRequest(BaseModel):
 
 
 class CheckInRequest(BaseModel):
-    checked_in_at: Instant
-    position: PositionReport | None = None
+    checked_in_at: AwareDatetime = Field(description="Clamped to the trip's start and server time.")
+    position: Annotated[PositionReport | None, NONE_IF_INVALID] = None
 
 
 class EndTripRequest(BaseModel):
-    ended_at: Instant
+    ended_at: AwareDatetime = Field(description="Clamped to the trip's start and server time.")
 
 
 class AddTripContactRequest(BaseModel):

@@ -349,15 +349,7 @@ def upgrade() -> None:
             postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
             nullable=True,
         ),
-        sa.Column(
-            "priority",
-            sa.Integer(),
-            sa.Computed(
-                "CASE WHEN kind IN ('overdue', 'reopened') AND contact_link_id IS NOT NULL THEN 0 WHEN kind IN ('invite', 'trip_plan') THEN 2 ELSE 1 END",
-                persisted=True,
-            ),
-            nullable=False,
-        ),
+        sa.Column("priority", sa.Integer(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(

@@ -1,0 +1,73 @@
+from io import BytesIO
+from threading import BoundedSemaphore
+from typing import BinaryIO
+from uuid import UUID
+
+from fastapi import Response
+from PIL import Image, ImageOps
+from sqlalchemy import exists, select
+from sqlalchemy.orm import Session
+
+from bydusk.changes import publish_trip_changes
+from bydusk.errors import InvalidInputError, NotFoundError, PayloadTooLargeError
+from bydusk.models import Trip, TripPhoto
+from bydusk.trips.locks import lock_trip
+
+MAX_PIXEL_COUNT = 50_000_000
+MAX_OUTPUT_SIZE = (1280, 1280)
+JPEG_QUALITY = 70
+INPUT_FORMATS = ("JPEG", "PNG", "WEBP")
+
+# Bounds memory use: a decoded image of MAX_PIXEL_COUNT pixels takes 200 MB.
+decoder_semaphore = BoundedSemaphore(2)
+
+
+def resize_photo(photo_file: BinaryIO) -> Image.Image:
+    """Return an upright RGB image within MAX_OUTPUT_SIZE that has no metadata."""
+    with Image.open(photo_file, formats=INPUT_FORMATS) as source:
+        if source.width * source.height > MAX_PIXEL_COUNT:
+            raise Image.DecompressionBombError(f"size {source.size} exceeds MAX_PIXEL_COUNT")
+        source.thumbnail(MAX_OUTPUT_SIZE)
+        foreground = ImageOps.exif_transpose(source).convert("RGBA")
+    photo = Image.new("RGB", foreground.size, "white")
+    photo.paste(foreground, mask=foreground)
+    return photo
+
+
+def encode_photo(photo_file: BinaryIO) -> bytes:
+    try:
+        with decoder_semaphore:
+            photo = resize_photo(photo_file)
+    except Image.DecompressionBombError as error:
+        raise PayloadTooLargeError(
+            "photo_too_large", "That photo is too large. Use one of up to 50 megapixels."
+        ) from error
+    # Pillow's decoders report malformed data with any of these types.
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidInputError(
+            "invalid_photo", "That file isn’t a photo we can read. Use a JPEG, PNG or WebP image."
+        ) from error
+    output = BytesIO()
+    photo.save(output, "JPEG", quality=JPEG_QUALITY, progressive=True)
+    return output.getvalue()
+
+
+def store_photo(session: Session, trip: Trip, photo_file: BinaryIO) -> None:
+    # Encoding precedes the lock because the worker skips a locked trip.
+    jpeg_bytes = encode_photo(photo_file)
+    lock_trip(session, trip.id)
+    session.merge(TripPhoto(trip_id=trip.id, jpeg_bytes=jpeg_bytes))
+    publish_trip_changes(session, [trip.id])
+
+
+def has_photo(session: Session, trip_id: UUID) -> bool:
+    return session.scalars(select(exists().where(TripPhoto.trip_id == trip_id))).one()
+
+
+def get_photo_response(session: Session, trip_id: UUID) -> Response:
+    photo = session.get(TripPhoto, trip_id)
+    if photo is None:
+        raise NotFoundError()
+    return Response(
+        photo.jpeg_bytes, media_type="image/jpeg", headers={"Cache-Control": "no-store"}
+    )
