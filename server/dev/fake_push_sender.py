@@ -25,3 +25,6 @@ class FakePushSender:
         if self.result is PushResult.SENT:
             self.pushes.append(RecordedPush(title, body, data, time_sensitive, user_id))
         return self.result
+
+    async def close(self) -> None:
+        """Do nothing: there is no connection to close."""

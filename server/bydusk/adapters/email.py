@@ -7,8 +7,27 @@ class EmailContent:
     subject: str
     text: str
     html: str
+    # Values must be printable ASCII. They are sent unfolded.
     headers: dict[str, str] = field(default_factory=dict)
 
 
+class EmailError(Exception):
+    """A failed send. reason is stored and logged, so it never quotes the server's reply text."""
+
+    def __init__(self, reason: str, is_permanent: bool = False) -> None:
+        super().__init__(reason)
+        self.reason = reason
+        self.is_permanent = is_permanent
+
+
 class EmailSender(Protocol):
-    async def send(self, recipient: str, content: EmailContent, message_id: str) -> None: ...
+    # Whether the server rejected the login in the latest send or check_login that reached it.
+    is_login_rejected: bool
+
+    async def send(self, recipient: str, content: EmailContent, message_id: str) -> None:
+        """Return once the server has accepted the message, or raise EmailError."""
+
+    async def check_login(self) -> None:
+        """Update is_login_rejected without sending a message. Raise EmailError on any failure."""
+
+    async def close(self) -> None: ...

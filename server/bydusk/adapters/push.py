@@ -16,9 +16,13 @@ class PushContent:
 class PushResult(StrEnum):
     SENT = "sent"
     FAILED = "failed"
+    # A failure that a retry cannot fix, such as a user without a registered device.
+    REJECTED = "rejected"
 
 
 class PushSender(Protocol):
     async def send(
         self, user_id: UUID, title: str, body: str, data: dict[str, str], time_sensitive: bool
     ) -> PushResult: ...
+
+    async def close(self) -> None: ...

@@ -44,7 +44,14 @@ class Delivery(Base):
     __tablename__ = "deliveries"
     __table_args__ = (
         UniqueConstraint("notice_id", "contact_link_id", "channel"),
-        Index(None, "channel", "next_attempt_at", postgresql_where=text("status = 'queued'")),
+        Index(
+            "ix_deliveries_claim_order",
+            "channel",
+            "priority",
+            "next_attempt_at",
+            "sequence_number",
+            postgresql_where=text("status = 'queued'"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -64,10 +71,14 @@ class Delivery(Base):
     # Recipient and content of a closing notice that must outlive its trip.
     rendered_message: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
 
+    # Lower values are claimed first.
+    priority: Mapped[int] = mapped_column(default=1)
     status: Mapped[DeliveryStatus] = mapped_column(default=DeliveryStatus.QUEUED)
     attempts: Mapped[int] = mapped_column(default=0)
     last_error: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # Set while a worker is sending, also if the delivery is cancelled meanwhile.
     lease_expires_at: Mapped[datetime | None]
+    # Also set on a cancelled delivery whose send was already in flight and succeeded.
     sent_at: Mapped[datetime | None]

@@ -1,0 +1,62 @@
+"""Serializes the one message structure that Bydusk sends: multipart/alternative, text and HTML.
+
+email.message.EmailMessage is not used. It parses and refolds every header, which dominates the CPU
+time of a burst and turns a long List-Unsubscribe URL into encoded words.
+"""
+
+from binascii import b2a_qp
+from email.header import Header
+from email.utils import format_datetime
+
+from bydusk.adapters.email import EmailContent
+from bydusk.clock import get_current_time
+
+CRLF = "\r\n"
+# "=_" cannot occur in quoted-printable text, so no body can contain the boundary.
+BOUNDARY = "=_bydusk"
+
+
+def serialize_message(sender: str, recipient: str, content: EmailContent, message_id: str) -> bytes:
+    headers = {
+        "From": sender,
+        "To": recipient,
+        "Date": format_datetime(get_current_time()),
+        "Message-ID": message_id,
+        "Auto-Submitted": "auto-generated",
+        "MIME-Version": "1.0",
+        "Content-Type": f'multipart/alternative; boundary="{BOUNDARY}"',
+        **content.headers,
+    }
+    lines = [
+        f"Subject: {encode_subject(content.subject)}",
+        *(format_header(name, value) for name, value in headers.items()),
+        "",
+        *format_part("text/plain", content.text),
+        *format_part("text/html", content.html),
+        f"--{BOUNDARY}--",
+        "",
+    ]
+    return CRLF.join(lines).encode()
+
+
+def format_header(name: str, value: str) -> str:
+    if not value.isprintable():
+        raise ValueError(f"header {name} contains a control character")
+    return f"{name}: {value}"
+
+
+def encode_subject(subject: str) -> str:
+    line = " ".join(subject.split())
+    # A mail client would decode a literal "=?" in a user's name as the start of an encoded word.
+    charset = "us-ascii" if line.isascii() and "=?" not in line else "utf-8"
+    return Header(line, charset, header_name="Subject").encode(maxlinelen=76, linesep=CRLF)
+
+
+def format_part(content_type: str, body: str) -> list[str]:
+    return [
+        f"--{BOUNDARY}",
+        f"Content-Type: {content_type}; charset=utf-8",
+        "Content-Transfer-Encoding: quoted-printable",
+        "",
+        b2a_qp(b"\n".join(body.encode().splitlines())).decode().replace("\n", CRLF),
+    ]

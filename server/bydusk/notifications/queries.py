@@ -1,0 +1,112 @@
+"""Read-only queries about channels and delivery results."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterable
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists, false, select
+from sqlalchemy.orm import Session
+
+from bydusk.database import match_any
+from bydusk.models import (
+    Channel,
+    ContactLink,
+    ContactState,
+    Delivery,
+    DeliveryStatus,
+    Device,
+    NoticeKind,
+    Trip,
+    User,
+)
+
+ALERT_KINDS = (NoticeKind.OVERDUE, NoticeKind.OVERDUE_REPEAT, NoticeKind.REOPENED)
+STATUS_PRECEDENCE = (DeliveryStatus.SENT, DeliveryStatus.QUEUED, DeliveryStatus.FAILED)
+
+
+def can_receive_push(
+    session: Session, user_id: SQLColumnExpression[UUID | None]
+) -> ColumnElement[bool]:
+    if not session.info["is_push_enabled"]:
+        return false()
+    return exists().where(Device.user_id == user_id)
+
+
+def list_channels(has_email: bool, has_push: bool) -> list[Channel]:
+    availability = {Channel.EMAIL: has_email, Channel.PUSH: has_push}
+    return [channel for channel, is_available in availability.items() if is_available]
+
+
+def get_user_channels(session: Session, user_ids: Iterable[UUID]) -> dict[UUID, list[Channel]]:
+    rows = session.execute(
+        select(User.id, User.email.is_not(None), can_receive_push(session, User.id)).where(
+            match_any(User.id, user_ids)
+        )
+    )
+    return {user_id: list_channels(has_email, has_push) for user_id, has_email, has_push in rows}
+
+
+def find_push_contact_link_ids(session: Session, link_ids: Iterable[UUID]) -> set[UUID]:
+    return set(
+        session.scalars(
+            select(ContactLink.id).where(
+                match_any(ContactLink.id, link_ids),
+                can_receive_push(session, ContactLink.contact_user_id),
+            )
+        )
+    )
+
+
+def get_channels(
+    session: Session, contact_links: Collection[ContactLink]
+) -> dict[UUID, list[Channel]]:
+    """Push is listed only after acceptance, as it reveals that the address has an account."""
+    push_link_ids = find_push_contact_link_ids(
+        session, (link.id for link in contact_links if link.state is ContactState.ACCEPTED)
+    )
+    return {
+        link.id: list_channels(has_email=True, has_push=link.id in push_link_ids)
+        for link in contact_links
+    }
+
+
+def get_alert_statuses(session: Session, trip: Trip) -> dict[UUID, DeliveryStatus]:
+    """Return each contact's best result over the channels and repeats of their latest alert."""
+    deliveries = session.scalars(
+        select(Delivery)
+        .where(Delivery.trip_id == trip.id, Delivery.kind.in_(ALERT_KINDS))
+        .order_by(Delivery.sequence_number)
+    )
+    latest_alerts: dict[UUID, list[Delivery]] = defaultdict(list)
+    for delivery in deliveries:
+        if delivery.contact_link_id is None:
+            continue
+        alert = latest_alerts[delivery.contact_link_id]
+        is_repeat = delivery.kind is NoticeKind.OVERDUE_REPEAT
+        if alert and not is_repeat and delivery.notice_id != alert[0].notice_id:
+            alert.clear()
+        alert.append(delivery)
+    return {link_id: get_best_status(alert) for link_id, alert in latest_alerts.items()}
+
+
+def get_best_status(deliveries: Iterable[Delivery]) -> DeliveryStatus:
+    statuses = {
+        DeliveryStatus.SENT if delivery.sent_at else delivery.status for delivery in deliveries
+    }
+    return next(
+        (status for status in STATUS_PRECEDENCE if status in statuses), DeliveryStatus.CANCELLED
+    )
+
+
+def get_invite_statuses(session: Session, link_ids: Iterable[UUID]) -> dict[UUID, DeliveryStatus]:
+    """Return the status of each link's latest invite email."""
+    rows = session.execute(
+        select(Delivery.contact_link_id, Delivery.status)
+        .where(
+            match_any(Delivery.contact_link_id, link_ids),
+            Delivery.kind == NoticeKind.INVITE,
+            Delivery.channel == Channel.EMAIL,
+        )
+        .order_by(Delivery.sequence_number)
+    )
+    return {row.contact_link_id: row.status for row in rows}
