@@ -61,8 +61,6 @@ class SmtpEmailSender:
         self._tls_context = None if self._url.scheme == "smtp" else ssl.create_default_context()
         self._local_hostname = urlsplit(settings.public_url).hostname
         sender_name, self._sender_address = parseaddr(settings.mail_from)
-        if "@" not in self._sender_address:
-            raise ValueError(f"MAIL_FROM must contain an address, got {settings.mail_from!r}")
         self._from_header = formataddr((sender_name, self._sender_address))
         self._semaphore = asyncio.Semaphore(settings.smtp_connection_count)
         self._idle_connections: list[IdleConnection] = []

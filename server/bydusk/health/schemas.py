@@ -1,0 +1,18 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Literal
+
+from pydantic import BaseModel, Field
+
+
+class HealthCheck(StrEnum):
+    DATABASE = "database"
+    WORKER = "worker"
+    DELIVERY_BACKLOG = "delivery_backlog"
+    SMTP_LOGIN = "smtp_login"
+
+
+class HealthResponse(BaseModel):
+    status: Literal["ok", "failing"]
+    failed_checks: list[HealthCheck]
+    last_iteration_at: datetime = Field(description="Of this process's slowest worker loop.")

@@ -1,0 +1,127 @@
+"""The background tasks of every server process: enqueue what is due, then send it."""
+
+import asyncio
+from collections.abc import AsyncIterator, Iterator
+from contextlib import AsyncExitStack, asynccontextmanager, contextmanager
+from datetime import datetime
+
+import structlog
+from apscheduler.schedulers.base import BaseScheduler
+from fastapi import FastAPI
+from sqlalchemy import event
+from sqlalchemy.orm import Session
+
+from bydusk.adapters import Adapters
+from bydusk.adapters.email import EmailError, EmailSender
+from bydusk.database import SessionFactory, create_database_engine, create_session_factory
+from bydusk.deadlines.jobs import run_scheduler
+from bydusk.models import Channel
+from bydusk.notifications.dispatcher import Dispatcher
+from bydusk.notifications.enqueue import HAS_NEW_DELIVERIES
+from bydusk.polling import POLL_INTERVAL_SECONDS, PollingLoop
+from bydusk.settings import Settings
+from bydusk.trips.timed_notices import enqueue_due_reminders, enqueue_due_repeats
+from bydusk.trips.transitions import mark_overdue_trips
+
+# Below PostgreSQL's deadlock_timeout of 1 s, so that the worker, which retries, is the one to
+# abort when it and a request lock the same deliveries in different orders.
+LOCK_TIMEOUT_MS = 500
+SHUTDOWN_TIMEOUT_SECONDS = 8
+LOGIN_CHECK_INTERVAL_SECONDS = 300
+
+logger = structlog.get_logger()
+
+
+class Worker:
+    """One loop for due trips and one per channel, so that none can delay another."""
+
+    def __init__(
+        self, session_factory: SessionFactory, adapters: Adapters, settings: Settings
+    ) -> None:
+        self._session_factory = session_factory
+        self.dispatchers = [
+            Dispatcher(channel, session_factory, adapters, settings) for channel in Channel
+        ]
+        self.trip_loop = PollingLoop("trips", lambda: asyncio.to_thread(self.enqueue_due_notices))
+        self._loops = [self.trip_loop, *(item.polling_loop for item in self.dispatchers)]
+
+    @property
+    def last_iteration_at(self) -> datetime:
+        return min(loop.last_iteration_at for loop in self._loops)
+
+    def enqueue_due_notices(self) -> None:
+        # Separate transactions: an error in a later step must not roll back an overdue notice.
+        for run_step in (mark_overdue_trips, enqueue_due_repeats, enqueue_due_reminders):
+            with self._session_factory.begin() as session:
+                run_step(session)
+
+    @contextmanager
+    def wake_on_enqueue(self, session_factory: SessionFactory) -> Iterator[None]:
+        """Wake the dispatchers whenever a session of session_factory commits new deliveries."""
+        event_loop = asyncio.get_running_loop()
+
+        def wake_dispatchers(session: Session) -> None:
+            if session.info.pop(HAS_NEW_DELIVERIES, False):
+                for dispatcher in self.dispatchers:
+                    event_loop.call_soon_threadsafe(dispatcher.polling_loop.wake)
+
+        event.listen(session_factory, "after_commit", wake_dispatchers)
+        try:
+            yield
+        finally:
+            event.remove(session_factory, "after_commit", wake_dispatchers)
+
+    @asynccontextmanager
+    async def run_loops(self) -> AsyncIterator[None]:
+        loop_tasks = [asyncio.create_task(loop.run()) for loop in self._loops]
+        try:
+            yield
+        finally:
+            for loop in self._loops:
+                loop.stop()
+            await asyncio.gather(*loop_tasks)
+            await asyncio.gather(
+                *(item.finish_sends(SHUTDOWN_TIMEOUT_SECONDS) for item in self.dispatchers)
+            )
+
+
+async def poll_job_store(scheduler: BaseScheduler) -> None:
+    """A sleeping scheduler does not see the jobs that requests and other processes store."""
+    while True:
+        await asyncio.sleep(POLL_INTERVAL_SECONDS)
+        scheduler.wakeup()
+
+
+async def monitor_smtp_login(email_sender: EmailSender) -> None:
+    """Let /health report a rejected login before an alert depends on it."""
+    while True:
+        try:
+            await email_sender.check_login()
+        except EmailError as error:
+            logger.error("smtp_check_failed", reason=error.reason)
+        await asyncio.sleep(LOGIN_CHECK_INTERVAL_SECONDS)
+
+
+@asynccontextmanager
+async def run_worker(app: FastAPI) -> AsyncIterator[None]:
+    """Run the worker. On exit, finish the sends in flight and close the senders."""
+    settings: Settings = app.state.settings
+    adapters: Adapters = app.state.adapters
+    # A pool of its own, which requests cannot exhaust.
+    engine = create_database_engine(settings.database_url, LOCK_TIMEOUT_MS)
+    session_factory = create_session_factory(
+        engine, is_push_enabled=adapters.push_sender is not None
+    )
+    worker = app.state.worker = Worker(session_factory, adapters, settings)
+    async with AsyncExitStack() as stack:
+        stack.callback(engine.dispose)
+        stack.push_async_callback(adapters.email_sender.close)
+        if adapters.push_sender is not None:
+            stack.push_async_callback(adapters.push_sender.close)
+        stack.enter_context(worker.wake_on_enqueue(session_factory))
+        stack.enter_context(worker.wake_on_enqueue(app.state.session_factory))
+        await stack.enter_async_context(worker.run_loops())
+        scheduler = await stack.enter_async_context(run_scheduler(engine, worker.trip_loop.wake))
+        stack.callback(asyncio.create_task(poll_job_store(scheduler)).cancel)
+        stack.callback(asyncio.create_task(monitor_smtp_login(adapters.email_sender)).cancel)
+        yield
