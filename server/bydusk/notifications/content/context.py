@@ -11,6 +11,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.orm import Session, joinedload
 
 from bydusk.clock import get_current_time
+from bydusk.database import match_any
 from bydusk.models import (
     RUNNING_STATES,
     ContactLink,
@@ -40,6 +41,8 @@ class TripSnapshot:
     # Events of CONTACT_ACTION_KINDS, oldest first.
     contact_actions: list[TripEvent]
     has_photo: bool
+    # True after a cancel, which leaves a trip that was already alerted in the ended state.
+    is_cancelled: bool
 
     @cached_property
     def contact_links(self) -> list[ContactLink]:
@@ -166,17 +169,21 @@ def build_trip_context(
 def load_trip_snapshots(session: Session, trip_ids: set[UUID]) -> dict[UUID, TripSnapshot]:
     if not trip_ids:
         return {}
+    photo_exists = exists().where(TripPhoto.trip_id == Trip.id)
+    cancel_exists = exists().where(TripEvent.trip_id == Trip.id, TripEvent.kind == EventKind.CANCEL)
     trip_rows = session.execute(
-        select(Trip, exists().where(TripPhoto.trip_id == Trip.id))
-        .where(Trip.id.in_(trip_ids))
+        select(Trip, photo_exists, cancel_exists)
+        .where(match_any(Trip.id, trip_ids))
         .options(joinedload(Trip.owner, innerjoin=True), joinedload(Trip.contacts))
     ).unique()
     positions = get_reported_positions(session, trip_ids)
     contact_actions = load_contact_actions(session, trip_ids)
     now = get_current_time()
     return {
-        trip.id: TripSnapshot(trip, now, positions[trip.id], contact_actions[trip.id], has_photo)
-        for trip, has_photo in trip_rows
+        trip.id: TripSnapshot(
+            trip, now, positions[trip.id], contact_actions[trip.id], has_photo, is_cancelled
+        )
+        for trip, has_photo, is_cancelled in trip_rows
     }
 
 
@@ -185,7 +192,7 @@ def load_contact_actions(
 ) -> defaultdict[UUID, list[TripEvent]]:
     events = session.scalars(
         select(TripEvent)
-        .where(TripEvent.trip_id.in_(trip_ids), TripEvent.kind.in_(CONTACT_ACTION_KINDS))
+        .where(match_any(TripEvent.trip_id, trip_ids), TripEvent.kind.in_(CONTACT_ACTION_KINDS))
         .order_by(TripEvent.sequence_number)
     )
     events_by_trip_id = defaultdict(list)
@@ -199,7 +206,7 @@ def load_contact_links(session: Session, link_ids: set[UUID]) -> dict[UUID, Cont
         return {}
     links = session.scalars(
         select(ContactLink)
-        .where(ContactLink.id.in_(link_ids))
+        .where(match_any(ContactLink.id, link_ids))
         .options(joinedload(ContactLink.owner, innerjoin=True))
     )
     return {link.id: link for link in links}

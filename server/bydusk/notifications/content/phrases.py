@@ -7,7 +7,7 @@ from collections.abc import Sequence
 from bydusk.formatting import format_instant
 from bydusk.models import ContactLink, EventKind, Trip, TripEvent
 from bydusk.notifications.content.context import TripSnapshot
-from bydusk.notifications.content.message import Note, Section
+from bydusk.notifications.content.structure import Note, Section
 
 MAX_LISTED_NAME_COUNT = 3
 MAX_PUSH_NOTE_LENGTH = 140
@@ -85,8 +85,8 @@ def build_emergency_update_sections(snapshot: TripSnapshot) -> list[Section]:
         return []
     request = (
         f"{describe_action(snapshot.trip, help_calls[-1])} "
-        "A search may be under way, and Bydusk never calls anyone. "
-        "Please update the emergency services now."
+        "Please update the emergency services now: a search may be under way, "
+        "and Bydusk can’t contact them."
     )
     return [Section("Help was called", paragraphs=[request], is_warning=True)]
 

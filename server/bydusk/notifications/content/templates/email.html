@@ -4,11 +4,11 @@
 #}
 {% set header_background, header_color = {
   "danger": ("#B91C1C", "#FFFFFF"),
-  "warning": ("#FBBF24", "#0F172A"),
+  "warning": ("#F59E0B", "#0F172A"),
   "success": ("#15803D", "#FFFFFF"),
   "info": ("#1D4ED8", "#FFFFFF"),
   "neutral": ("#334155", "#FFFFFF"),
-}[message.severity] %}
+}[content.severity] %}
 {% set table_attributes %}role="presentation" width="100%" cellpadding="0" cellspacing="0"{% endset %}
 {% macro render_heading(section) %}
 <td class="{{ 'warning' if section.is_warning else 'card' }}" bgcolor="{{ '#FEF3C7' if section.is_warning else '#FFFFFF' }}" style="padding:20px 20px 0;border-radius:16px 16px 0 0"><h2 style="margin:0;font-size:19px;line-height:26px">{{ section.heading }}</h2></td>
@@ -20,7 +20,7 @@
 <meta name="viewport" content="width=device-width,initial-scale=1">
 <meta name="color-scheme" content="light dark">
 <meta name="format-detection" content="telephone=no,date=no,address=no">
-<title>{{ message.subject }}</title>
+<title>{{ content.subject }}</title>
 <style>
 @media (min-width:640px){.frame{padding-top:24px}.header{border-radius:20px 20px 0 0}}
 </style>
@@ -41,16 +41,16 @@ a[x-apple-data-detectors]{color:inherit!important;text-decoration:none!important
 <!--[if mso]><style>td,h1,h2,p,div,a{font-family:'Segoe UI',Arial,sans-serif!important}</style><![endif]-->
 </head>
 <body class="page" style="margin:0;background:#F7F8FA;-webkit-text-size-adjust:100%">
-<div style="display:none;mso-hide:all">{{ message.summary }}</div>
+<div style="display:none;mso-hide:all">{{ content.summary }}</div>
 <table {{ table_attributes }} class="page" bgcolor="#F7F8FA" lang="en" dir="ltr"><tr><td class="frame" align="center">
 <!--[if mso]><table role="presentation" width="600"><tr><td><![endif]-->
 <table {{ table_attributes }} class="text" style="max-width:600px;color:#0F172A;font-family:-apple-system,BlinkMacSystemFont,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;font-size:17px;line-height:25px;text-align:left;word-break:break-word">
 <tr><td class="header" bgcolor="{{ header_background }}" style="padding:24px 32px;color:{{ header_color }}">
 <p style="margin:0;font-weight:700"><span style="display:inline-block;width:20px;height:10px;margin-right:8px;border-radius:10px 10px 0 0;background:{{ header_color }}"></span>Bydusk</p>
-<h1 style="margin:16px 0 8px;font-size:30px;line-height:36px">{{ message.headline }}</h1>
-<p style="margin:0;font-size:18px;line-height:26px">{{ message.summary }}</p>
+<h1 style="margin:16px 0 8px;font-size:30px;line-height:36px">{{ content.headline }}</h1>
+<p style="margin:0;font-size:18px;line-height:26px">{{ content.summary }}</p>
 </td></tr>
-{% for section in message.sections %}
+{% for section in content.sections %}
 {# The first heading's row has the header's background, so that its card overlaps the header. #}
 <tr><td {% if loop.first %}bgcolor="{{ header_background }}" {% endif %}style="padding:0 12px"><table {{ table_attributes }}><tr>{{ render_heading(section) }}</tr></table></td></tr>
 <tr><td style="padding:0 12px 12px"><table {{ table_attributes }}><tr><td class="{{ 'warning' if section.is_warning else 'card' }}" bgcolor="{{ '#FEF3C7' if section.is_warning else '#FFFFFF' }}" style="padding:0 20px 20px;border-radius:0 0 16px 16px">
@@ -87,9 +87,9 @@ a[x-apple-data-detectors]{color:inherit!important;text-decoration:none!important
 {% endfor %}
 </td></tr></table></td></tr>
 {% endfor %}
-<tr><td class="muted" style="padding:8px 32px 32px;color:#475569;font-size:14px;line-height:21px">{{ envelope.footer }}
-{% if envelope.footer_link %}
-<br><a class="muted" href="{{ public_url }}{{ envelope.footer_link.path }}" style="display:inline-block;padding:12px 0;color:#475569">{{ envelope.footer_link.label }}</a>
+<tr><td class="muted" style="padding:8px 32px 32px;color:#475569;font-size:14px;line-height:21px">{{ footer.text }}
+{% if footer.link %}
+<br><a class="muted" href="{{ public_url }}{{ footer.link.path }}" style="display:inline-block;padding:12px 0;color:#475569">{{ footer.link.label }}</a>
 {% endif %}
 </td></tr>
 </table>

@@ -6,8 +6,7 @@ Any of them can be the first that its recipient reads, so each has the dispatche
 from bydusk.formatting import format_decimal_degrees, format_duration, format_instant
 from bydusk.models import EventKind, TripEvent
 from bydusk.notifications.content.context import ContactContext, TripSnapshot
-from bydusk.notifications.content.envelopes import build_status_link
-from bydusk.notifications.content.message import Message, Note, Section
+from bydusk.notifications.content.links import build_status_link
 from bydusk.notifications.content.phrases import (
     build_note_push_sentences,
     describe_action,
@@ -17,16 +16,17 @@ from bydusk.notifications.content.phrases import (
     format_return_time,
     format_traveller_name,
 )
+from bydusk.notifications.content.structure import Note, NoticeContent, Section
 from bydusk.status.facts import build_dispatcher_prompts, build_suggested_steps
 from bydusk.status.schemas import StatusSeverity
 
 MAX_LISTED_ACTION_COUNT = 5
 
 
-def build_overdue_message(context: ContactContext) -> Message:
+def build_overdue_content(context: ContactContext) -> NoticeContent:
     trip = context.snapshot.trip
     headline = f"{format_traveller_name(trip)} is overdue"
-    return build_alert_message(
+    return build_alert_content(
         context,
         subject=f"{headline}: please try to reach them now (due {format_return_time(trip)})",
         headline=headline,
@@ -34,12 +34,12 @@ def build_overdue_message(context: ContactContext) -> Message:
     )
 
 
-def build_overdue_repeat_message(context: ContactContext) -> Message:
+def build_overdue_repeat_content(context: ContactContext) -> NoticeContent:
     snapshot = context.snapshot
     headline = f"{format_traveller_name(snapshot.trip)} is still overdue"
     delay_label = format_duration(snapshot.now - snapshot.trip.return_at)
     response = describe_response(snapshot, "No one has recorded reaching them or calling for help.")
-    return build_alert_message(
+    return build_alert_content(
         context,
         subject=f"{headline} after {delay_label}: please act now",
         headline=headline,
@@ -47,10 +47,10 @@ def build_overdue_repeat_message(context: ContactContext) -> Message:
     )
 
 
-def build_help_called_message(context: ContactContext) -> Message:
+def build_help_called_content(context: ContactContext) -> NoticeContent:
     action = context.get_action(EventKind.HELP_CALLED)
     name = format_traveller_name(context.snapshot.trip)
-    return build_action_message(
+    return build_action_content(
         context,
         action,
         subject=f"{format_inline(action.actor)} called for help: {name} is still overdue",
@@ -58,10 +58,10 @@ def build_help_called_message(context: ContactContext) -> Message:
     )
 
 
-def build_reopened_message(context: ContactContext) -> Message:
+def build_reopened_content(context: ContactContext) -> NoticeContent:
     action = context.get_action(EventKind.REOPENED)
     headline = f"{format_traveller_name(context.snapshot.trip)} is overdue after all"
-    return build_action_message(
+    return build_action_content(
         context,
         action,
         subject=f"{headline}: {format_inline(action.actor)} reopened the alert",
@@ -69,24 +69,24 @@ def build_reopened_message(context: ContactContext) -> Message:
     )
 
 
-def build_action_message(
+def build_action_content(
     context: ContactContext, action: TripEvent, subject: str, headline: str
-) -> Message:
+) -> NoticeContent:
     trip = context.snapshot.trip
     summary = f"{describe_due_time(trip)} {describe_action(trip, action)}"
-    return build_alert_message(context, subject, headline, summary, action)
+    return build_alert_content(context, subject, headline, summary, action)
 
 
-def build_alert_message(
+def build_alert_content(
     context: ContactContext,
     subject: str,
     headline: str,
     summary: str,
     action: TripEvent | None = None,
-) -> Message:
+) -> NoticeContent:
     snapshot = context.snapshot
     steps_section = build_steps_section(context)
-    return Message(
+    return NoticeContent(
         subject=subject,
         severity=StatusSeverity.DANGER,
         headline=headline,
@@ -98,7 +98,8 @@ def build_alert_message(
             Section("When you call", paragraphs=build_dispatcher_prompts(snapshot.trip)),
         ],
         push_sentences=[
-            *(build_note_push_sentences(action) if action else steps_section.steps),
+            *build_note_push_sentences(action),
+            *steps_section.steps,
             f"Start point: {format_inline(snapshot.trip.start_label)}.",
             describe_last_position(snapshot),
         ],
@@ -127,7 +128,8 @@ def describe_other_contacts(context: ContactContext) -> str:
     other_links = [link for link in context.snapshot.contact_links if link.id != own_link_id]
     if not other_links:
         return "You are the only contact for this trip."
-    return f"We’re also telling {format_contact_names(other_links)}, who may not have seen it."
+    advice = "" if context.snapshot.contact_actions else " Don’t wait for them to act."
+    return f"The alert also goes to {format_contact_names(other_links)}.{advice}"
 
 
 def build_steps_section(context: ContactContext) -> Section:

@@ -7,8 +7,7 @@ contains a position or the start point, either of which can be the traveller's h
 from bydusk.formatting import format_instant
 from bydusk.models import EventKind, TripEvent, TripState
 from bydusk.notifications.content.context import ContactContext
-from bydusk.notifications.content.envelopes import build_status_link
-from bydusk.notifications.content.message import Message, Section
+from bydusk.notifications.content.links import build_status_link
 from bydusk.notifications.content.phrases import (
     build_emergency_update_sections,
     build_note_push_sentences,
@@ -21,29 +20,30 @@ from bydusk.notifications.content.phrases import (
     format_traveller_name,
     get_paragraphs,
 )
+from bydusk.notifications.content.structure import NoticeContent, Section
 from bydusk.status.schemas import StatusSeverity
 
 
-def build_is_back_message(context: ContactContext) -> Message:
+def build_is_back_content(context: ContactContext) -> NoticeContent:
     trip = context.snapshot.trip
     if trip.state != TripState.ENDED or trip.ended_at is None:
         raise ValueError(f"is_back requires trip.state 'ended' and ended_at, got '{trip.state}'")
-    headline = f"{format_traveller_name(trip)} is back"
-    return build_closing_message(
+    statement = "didn’t go on their trip" if context.snapshot.is_cancelled else "is back"
+    return build_closing_content(
         context,
         severity=StatusSeverity.SUCCESS,
-        headline=headline,
+        headline=f"{format_traveller_name(trip)} {statement}",
         subject_suffix="the alert is over",
         summary=f"They told us so themselves on {format_instant(trip.ended_at, trip.time_zone)}.",
         outcome="The alert is over.",
     )
 
 
-def build_reached_message(context: ContactContext) -> Message:
+def build_reached_content(context: ContactContext) -> NoticeContent:
     trip = context.snapshot.trip
     action = context.get_action(EventKind.REACHED)
     actor, name = format_inline(action.actor), format_traveller_name(trip)
-    return build_closing_message(
+    return build_closing_content(
         context,
         severity=StatusSeverity.SUCCESS,
         headline=f"{actor} reached {name}",
@@ -54,31 +54,31 @@ def build_reached_message(context: ContactContext) -> Message:
     )
 
 
-def build_extended_message(context: ContactContext) -> Message:
+def build_extended_content(context: ContactContext) -> NoticeContent:
     trip = context.snapshot.trip
-    return build_closing_message(
+    return build_closing_content(
         context,
         severity=StatusSeverity.INFO,
         headline=f"{format_traveller_name(trip)} has extended their trip",
         subject_suffix=f"now due back {format_return_time(trip)}",
         summary=f"They are still out, and now due back {format_return_time(trip)}.",
         outcome=(
-            "They have asked for more time, so the alert is over. We’ll alert you again if we "
+            "They changed the time themselves, so the alert is over. We’ll alert you again if we "
             f"haven’t heard from them by {format_deadline(trip)}."
         ),
     )
 
 
-def build_account_deleted_message(context: ContactContext) -> Message:
+def build_account_deleted_content(context: ContactContext) -> NoticeContent:
     trip = context.snapshot.trip
-    return build_closing_message(
+    return build_closing_content(
         context,
         severity=StatusSeverity.WARNING,
         headline=f"{format_traveller_name(trip)} deleted their Bydusk account",
         subject_suffix="please check on them",
         summary=(
             "We don’t know whether they have returned. "
-            f"Their return time was set to {format_return_time(trip)}."
+            f"They had planned to be back by {format_return_time(trip)}."
         ),
         outcome=(
             "There will be no more alerts or updates, so please check on them yourself. "
@@ -87,18 +87,18 @@ def build_account_deleted_message(context: ContactContext) -> Message:
     )
 
 
-def build_deleted_trip_message(context: ContactContext) -> Message:
+def build_deleted_trip_content(context: ContactContext) -> NoticeContent:
     """Choose by trip.state: no later notice can correct this one."""
     match context.snapshot.trip.state:
         case TripState.ENDED:
-            return build_is_back_message(context)
+            return build_is_back_content(context)
         case TripState.RESOLVED_REACHED:
-            return build_reached_message(context)
+            return build_reached_content(context)
         case _:
-            return build_account_deleted_message(context)
+            return build_account_deleted_content(context)
 
 
-def build_closing_message(
+def build_closing_content(
     context: ContactContext,
     severity: StatusSeverity,
     headline: str,
@@ -106,16 +106,16 @@ def build_closing_message(
     summary: str,
     outcome: str,
     action: TripEvent | None = None,
-) -> Message:
+) -> NoticeContent:
     trip = context.snapshot.trip
     cause = (
-        f"{format_traveller_name(trip)} was late back{format_route_suffix(trip)}, "
-        "so Bydusk raised an alert with their contacts."
+        f"Bydusk raised an alert because {format_traveller_name(trip)} hadn’t reported back"
+        f"{format_route_suffix(trip)} in time."
     )
     update_sections = build_emergency_update_sections(context.snapshot)
     if update_sections:
         subject_suffix = "please update the emergency services"
-    return Message(
+    return NoticeContent(
         subject=f"{headline}: {subject_suffix}",
         severity=severity,
         headline=headline,

@@ -2,19 +2,19 @@
 
 from bydusk.models import INVITE_LIFETIME
 from bydusk.notifications.content.context import InviteContext, OptOutContext, TripSnapshot
-from bydusk.notifications.content.envelopes import build_invite_link, build_owner_link
-from bydusk.notifications.content.message import Message, Section
+from bydusk.notifications.content.links import build_invite_link, build_owner_link
 from bydusk.notifications.content.phrases import (
     describe_due_time,
     format_contact_names,
     format_inline,
 )
+from bydusk.notifications.content.structure import NoticeContent, Section
 from bydusk.status.schemas import StatusSeverity
 
 
-def build_invite_message(context: InviteContext) -> Message:
+def build_invite_content(context: InviteContext) -> NoticeContent:
     name = format_inline(context.contact_link.owner.display_name)
-    return Message(
+    return NoticeContent(
         subject=f"{name} asks you to be their safety contact",
         severity=StatusSeverity.INFO,
         headline=f"Will you be {name}’s safety contact?",
@@ -41,16 +41,16 @@ def build_invite_message(context: InviteContext) -> Message:
     )
 
 
-def build_opt_out_message(context: OptOutContext) -> Message:
+def build_opt_out_content(context: OptOutContext) -> NoticeContent:
     name = format_inline(context.contact_link.contact_name)
     snapshot = context.snapshot
     if snapshot and not snapshot.contact_links:
-        return build_no_contact_message(name, snapshot)
+        return build_no_contact_content(name, snapshot)
     advice = "You can add another contact in the Bydusk app."
     if snapshot:
         advice = f"Your trip still has {format_contact_names(snapshot.contact_links)}. {advice}"
     headline = f"{name} is no longer your contact"
-    return Message(
+    return NoticeContent(
         subject=headline,
         severity=StatusSeverity.WARNING if snapshot else StatusSeverity.NEUTRAL,
         headline=headline,
@@ -67,12 +67,12 @@ def build_opt_out_message(context: OptOutContext) -> Message:
     )
 
 
-def build_no_contact_message(name: str, snapshot: TripSnapshot) -> Message:
+def build_no_contact_content(name: str, snapshot: TripSnapshot) -> NoticeContent:
     steps = [
         "Open the Bydusk app and add a contact to this trip.",
         "If you can’t, tell someone yourself where you are and when you’ll be back.",
     ]
-    return Message(
+    return NoticeContent(
         subject=f"No one will be alerted if you’re late: {name} opted out",
         severity=StatusSeverity.DANGER,
         headline="No one will be alerted",

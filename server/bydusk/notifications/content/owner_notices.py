@@ -3,8 +3,7 @@
 from bydusk.formatting import format_duration
 from bydusk.models import EventKind, Trip, TripEvent
 from bydusk.notifications.content.context import OwnerContext, TripSnapshot
-from bydusk.notifications.content.envelopes import build_owner_link
-from bydusk.notifications.content.message import Message, Section
+from bydusk.notifications.content.links import build_owner_link
 from bydusk.notifications.content.phrases import (
     build_emergency_update_sections,
     build_note_push_sentences,
@@ -16,13 +15,14 @@ from bydusk.notifications.content.phrases import (
     format_inline,
     get_paragraphs,
 )
+from bydusk.notifications.content.structure import NoticeContent, Section
 from bydusk.status.schemas import StatusSeverity
 
 NO_CONTACT_SUBJECT_SUFFIX = "no one can be alerted"
 NO_CONTACT_WARNING = f"Your trip has no contact left, so {NO_CONTACT_SUBJECT_SUFFIX}."
 
 
-def build_reminder_message(context: OwnerContext) -> Message:
+def build_reminder_content(context: OwnerContext) -> NoticeContent:
     trip, contact_links = context.snapshot.trip, context.snapshot.contact_links
     if contact_links:
         warning = f"We’ll alert {format_contact_names(contact_links)} on {format_deadline(trip)}."
@@ -30,7 +30,7 @@ def build_reminder_message(context: OwnerContext) -> Message:
         warning = NO_CONTACT_WARNING
     headline = "Are you back?"
     reply_section = build_reply_section(trip)
-    return Message(
+    return NoticeContent(
         subject=f"{headline} {warning.removesuffix('.')}",
         severity=StatusSeverity.WARNING,
         headline=headline,
@@ -40,24 +40,24 @@ def build_reminder_message(context: OwnerContext) -> Message:
     )
 
 
-def build_overdue_message(context: OwnerContext) -> Message:
-    return build_missed_deadline_message(context.snapshot, "You’re overdue")
+def build_overdue_content(context: OwnerContext) -> NoticeContent:
+    return build_missed_deadline_content(context.snapshot, "You’re overdue")
 
 
-def build_overdue_repeat_message(context: OwnerContext) -> Message:
+def build_overdue_repeat_content(context: OwnerContext) -> NoticeContent:
     snapshot = context.snapshot
     delay_label = format_duration(snapshot.now - snapshot.trip.return_at)
-    return build_missed_deadline_message(snapshot, f"You’re {delay_label} overdue")
+    return build_missed_deadline_content(snapshot, f"You’re {delay_label} overdue")
 
 
-def build_missed_deadline_message(snapshot: TripSnapshot, headline: str) -> Message:
+def build_missed_deadline_content(snapshot: TripSnapshot, headline: str) -> NoticeContent:
     # The contacts' deliveries can still fail, so the text never says that they were alerted.
     if snapshot.contact_links:
         subject_suffix = "we’re alerting your contacts"
         warning = f"We’re alerting {format_contact_names(snapshot.contact_links)}."
     else:
         subject_suffix, warning = NO_CONTACT_SUBJECT_SUFFIX, NO_CONTACT_WARNING
-    return build_alert_message(
+    return build_alert_content(
         snapshot,
         subject=f"{headline}: {subject_suffix}",
         headline=headline,
@@ -65,10 +65,10 @@ def build_missed_deadline_message(snapshot: TripSnapshot, headline: str) -> Mess
     )
 
 
-def build_help_called_message(context: OwnerContext) -> Message:
+def build_help_called_content(context: OwnerContext) -> NoticeContent:
     action = context.get_action(EventKind.HELP_CALLED)
     headline = f"{format_inline(action.actor)} called for help for you"
-    return build_alert_message(
+    return build_alert_content(
         context.snapshot,
         subject=f"{headline}: if you’re safe, say so now",
         headline=headline,
@@ -77,11 +77,11 @@ def build_help_called_message(context: OwnerContext) -> Message:
     )
 
 
-def build_reopened_message(context: OwnerContext) -> Message:
+def build_reopened_content(context: OwnerContext) -> NoticeContent:
     trip = context.snapshot.trip
     action = context.get_action(EventKind.REOPENED)
     headline = "You’re overdue again"
-    return build_alert_message(
+    return build_alert_content(
         context.snapshot,
         subject=f"{headline}: {format_inline(action.actor)} reopened the alert",
         headline=headline,
@@ -90,7 +90,7 @@ def build_reopened_message(context: OwnerContext) -> Message:
     )
 
 
-def build_reached_message(context: OwnerContext) -> Message:
+def build_reached_content(context: OwnerContext) -> NoticeContent:
     trip = context.snapshot.trip
     action = context.get_action(EventKind.REACHED)
     actor = format_inline(action.actor)
@@ -102,7 +102,7 @@ def build_reached_message(context: OwnerContext) -> Message:
         Section("Still out?", paragraphs=[advice], button=build_owner_link(trip, "Open my trip")),
         *build_emergency_update_sections(context.snapshot),
     ]
-    return Message(
+    return NoticeContent(
         subject=f"{headline}: {actor} says they reached you",
         severity=StatusSeverity.WARNING,
         headline=headline,
@@ -112,15 +112,15 @@ def build_reached_message(context: OwnerContext) -> Message:
     )
 
 
-def build_alert_message(
+def build_alert_content(
     snapshot: TripSnapshot,
     subject: str,
     headline: str,
     summary: str,
     action: TripEvent | None = None,
-) -> Message:
+) -> NoticeContent:
     sections = [build_reply_section(snapshot.trip), *build_emergency_update_sections(snapshot)]
-    return Message(
+    return NoticeContent(
         subject=subject,
         severity=StatusSeverity.DANGER,
         headline=headline,

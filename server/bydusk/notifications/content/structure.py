@@ -36,7 +36,7 @@ class Section:
 
 
 @dataclass(frozen=True)
-class Message:
+class NoticeContent:
     subject: str
     severity: StatusSeverity
     # The email's heading and the push's title.
@@ -50,12 +50,8 @@ class Message:
 
 
 @dataclass(frozen=True)
-class Envelope:
-    """The parts of a notice that depend on its recipient and not on its kind."""
-
-    # The app route that a tap on the push opens.
-    app_path: str
-    footer: str
-    footer_link: Link | None = None
+class Footer:
+    text: str
+    link: Link | None = None
     # The target of an RFC 8058 one-click POST, relative to settings.public_url.
     unsubscribe_path: str | None = None
