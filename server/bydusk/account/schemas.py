@@ -1,11 +1,20 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import BaseModel, Field
+from pydantic import AfterValidator, BaseModel, Field
 
 from bydusk.fields import GraceMinutes, Name
 
-ReminderLeads = Annotated[list[Annotated[int, Field(ge=1, le=1440)]], Field(max_length=5)]
+
+def normalize_reminder_leads(leads_min: list[int]) -> list[int]:
+    return sorted(set(leads_min), reverse=True)
+
+
+ReminderLeads = Annotated[
+    list[Annotated[int, Field(ge=1, le=1440)]],
+    Field(max_length=5),
+    AfterValidator(normalize_reminder_leads),
+]
 
 
 class UserResponse(BaseModel, from_attributes=True):

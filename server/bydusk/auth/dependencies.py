@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from bydusk.auth.sessions import authenticate_session_token
@@ -22,3 +22,9 @@ async def get_current_user(user_session: CurrentUserSession) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+def require_sign_in(request: Request, bearer: BearerCredentials) -> None:
+    """Authenticate in a transaction that ends here, for handlers that call an outside service."""
+    with request.app.state.session_factory.begin() as session:
+        authenticate_session_token(session, bearer.credentials)

@@ -1,4 +1,4 @@
-from bydusk.fields import CONTROL_CHARACTER_PATTERN, MAX_NAME_LENGTH
+from bydusk.fields import CONTROL_CHARACTER_PATTERN, MAX_NAME_LENGTH, normalize_line
 
 DEFAULT_DISPLAY_NAME = "Bydusk user"
 APPLE_RELAY_DOMAIN = "privaterelay.appleid.com"
@@ -6,8 +6,8 @@ APPLE_RELAY_DOMAIN = "privaterelay.appleid.com"
 
 def sanitize_display_name(name: str) -> str:
     """Make a provider's name a valid Name. The user cannot correct it during sign-in."""
-    words = CONTROL_CHARACTER_PATTERN.sub(" ", name).split()
-    return " ".join(words)[:MAX_NAME_LENGTH].strip()
+    line = normalize_line(CONTROL_CHARACTER_PATTERN.sub(" ", name))
+    return str(line)[:MAX_NAME_LENGTH].strip()
 
 
 def choose_display_name(name: str | None, email: str | None) -> str:

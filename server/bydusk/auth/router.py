@@ -4,6 +4,7 @@ from fastapi import APIRouter, Depends, Form
 from fastapi.responses import RedirectResponse
 
 from bydusk.account.schemas import UserResponse
+from bydusk.account.service import delete_user_session
 from bydusk.adapters.apple import CALLBACK_PATH
 from bydusk.auth.apple_callback import AppleCallbackForm, build_app_redirect_url
 from bydusk.auth.dependencies import CurrentUserSession
@@ -36,7 +37,7 @@ def create_session(
 @router.delete("/auth/session", status_code=204)
 def delete_session(session: DatabaseSession, user_session: CurrentUserSession) -> None:
     """Sign out, and remove the device that this session registered."""
-    session.delete(user_session)
+    delete_user_session(session, user_session)
 
 
 @router.post(CALLBACK_PATH, status_code=303, response_class=RedirectResponse)

@@ -14,6 +14,11 @@ SESSION_LIFETIME = timedelta(days=180)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
 
 
+class InvalidSessionError(AuthenticationError):
+    def __init__(self) -> None:
+        super().__init__("invalid_session", "Please sign in again.")
+
+
 def hash_session_token(session_token: str) -> str:
     return hashlib.sha256(session_token.encode()).hexdigest()
 
@@ -47,7 +52,14 @@ def authenticate_session_token(session: Session, session_token: str) -> UserSess
         )
     )
     if user_session is None:
-        raise AuthenticationError("invalid_session", "Please sign in again.")
+        raise InvalidSessionError
     if user_session.expires_at < now + SESSION_LIFETIME - SESSION_RENEWAL_INTERVAL:
         user_session.expires_at = now + SESSION_LIFETIME
     return user_session
+
+
+def lock_user(session: Session, user: User) -> None:
+    """Serialize this user's transactions. Raise if another one has deleted the account."""
+    query = select(User.id).where(User.id == user.id).with_for_update(key_share=True)
+    if session.scalar(query) is None:
+        raise InvalidSessionError

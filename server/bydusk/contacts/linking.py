@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from bydusk.changes import CONTACTS_CHANNEL, publish_changes
+from bydusk.account.service import publish_user_change
 from bydusk.models import ContactLink, ContactState, User
 
 
@@ -22,7 +22,7 @@ def find_contact_user_id(session: Session, owner: User, contact_email: str) -> U
 def link_contacts_by_email(session: Session, user: User) -> None:
     if user.email is None:
         return
-    owner_ids = session.scalars(
+    session.execute(
         update(ContactLink)
         .where(
             ContactLink.contact_email == user.email,
@@ -31,6 +31,5 @@ def link_contacts_by_email(session: Session, user: User) -> None:
             ContactLink.state != ContactState.REMOVED,
         )
         .values(contact_user_id=user.id)
-        .returning(ContactLink.owner_id)
     )
-    publish_changes(session, CONTACTS_CHANNEL, owner_ids)
+    publish_user_change(session, user)
