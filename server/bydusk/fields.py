@@ -13,6 +13,8 @@ MAX_NOTE_LENGTH = 500
 MIN_INSTANT = datetime(2000, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b-\x1f\x7f-\x9f\ud800-\udfff\ufffe\uffff]")
+# An unterminated override or isolate would reorder the text that follows a name, digits included.
+BIDI_CONTROL_PATTERN = re.compile(r"[\u202a-\u202e\u2066-\u2069]")
 TIME_ZONE_NAMES = frozenset(available_timezones())
 
 
@@ -20,7 +22,8 @@ def normalize_text(value: object) -> object:
     """Trim and NFC-normalize a string. Other types pass through to the type validator."""
     if not isinstance(value, str):
         return value
-    text = "\n".join(unicodedata.normalize("NFC", value).strip().splitlines())
+    text = unicodedata.normalize("NFC", BIDI_CONTROL_PATTERN.sub("", value))
+    text = "\n".join(text.strip().splitlines())
     if CONTROL_CHARACTER_PATTERN.search(text):
         raise ValueError("contains a character that can’t be saved")
     return text

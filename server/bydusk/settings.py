@@ -1,6 +1,5 @@
 """Configuration. Each field is read from the variable env_prefix + name, in upper case."""
 
-from email.utils import parseaddr
 from typing import Annotated
 from urllib.parse import urlsplit
 
@@ -25,12 +24,6 @@ def normalize_base_url(url: str) -> str:
     return url.rstrip("/")
 
 
-def validate_mailbox(mailbox: str) -> str:
-    if "@" not in parseaddr(mailbox)[1]:
-        raise ValueError("must have the form 'Bydusk <alerts@example.com>'")
-    return mailbox
-
-
 def normalize_private_key(private_key: SecretStr) -> SecretStr:
     """Accept a PEM document whose line breaks are literal or escaped."""
     pem = private_key.get_secret_value().replace("\\n", "\n")
@@ -40,6 +33,7 @@ def normalize_private_key(private_key: SecretStr) -> SecretStr:
 
 
 BaseUrl = Annotated[str, AfterValidator(normalize_base_url)]
+DatabaseUrl = Annotated[str, AfterValidator(validate_database_url)]
 PrivateKey = Annotated[SecretStr, AfterValidator(normalize_private_key)]
 
 
@@ -50,10 +44,10 @@ class EnvironmentSettings(BaseSettings):
 class Settings(EnvironmentSettings):
     """Configuration common to every entry."""
 
-    database_url: Annotated[str, AfterValidator(validate_database_url)]
+    database_url: DatabaseUrl
     smtp_url: SecretStr
     public_url: BaseUrl
-    mail_from: Annotated[str, AfterValidator(validate_mailbox)]
+    mail_from: str
     secret_key: SecretStr = Field(min_length=32)
     smtp_connection_count: PositiveInt = 10
     google_maps_static_key: str | None = None
@@ -74,6 +68,17 @@ class GoogleSettings(EnvironmentSettings):
     model_config = SettingsConfigDict(env_prefix="GOOGLE_")
 
     client_id: str
+
+
+class ApnsSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="APNS_")
+
+    team_id: str
+    key_id: str
+    private_key: PrivateKey
+    # The app's bundle identifier.
+    topic: str
+    use_sandbox: bool = False
 
 
 class WeatherSettings(EnvironmentSettings):
