@@ -54,7 +54,7 @@ def create_weather_source(
 def create_adapters(settings: ProductionSettings, http_client: httpx.AsyncClient) -> Adapters:
     return Adapters(
         email_sender=SmtpEmailSender(settings.common),
-        push_sender=create_push_sender(settings, http_client),
+        push_sender=create_push_sender(settings),
         identity_providers=create_identity_providers(settings, http_client),
         weather_source=create_weather_source(settings, http_client),
     )
