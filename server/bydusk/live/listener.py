@@ -12,6 +12,7 @@ from sqlalchemy import make_url
 
 from bydusk.changes import CHANNELS
 from bydusk.database import CONNECT_TIMEOUT_SECONDS
+from bydusk.live.status_loader import StatusLoader
 from bydusk.live.subscriptions import SubscriptionRegistry
 
 APPLICATION_NAME = "bydusk-change-listener"
@@ -56,6 +57,7 @@ async def listen_for_changes(
 @asynccontextmanager
 async def run_change_listener(app: FastAPI) -> AsyncIterator[None]:
     registry = app.state.subscription_registry = SubscriptionRegistry()
+    app.state.status_loader = StatusLoader(app.state.session_factory, app.state.settings)
     first_attempt_event = asyncio.Event()
     async with asyncio.TaskGroup() as task_group:
         listener_task = task_group.create_task(

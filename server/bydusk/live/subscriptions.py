@@ -8,6 +8,9 @@ from uuid import UUID
 
 from bydusk.changes import CHANNELS
 
+# The longest interval between two access checks, and between two status messages.
+REFRESH_INTERVAL_SECONDS = 60
+
 
 class Subscription:
     """Coalesces notifications, so that a slow client accumulates no backlog."""
@@ -20,10 +23,10 @@ class Subscription:
         self._changed_channels.update(channels)
         self._change_event.set()
 
-    async def wait_for_changes(self, timeout_seconds: float) -> set[str]:
-        """Return the channels notified since the previous call; empty after timeout_seconds."""
+    async def wait_for_changes(self) -> set[str]:
+        """Return the channels notified since the previous call; empty on a timeout."""
         with suppress(TimeoutError):
-            async with asyncio.timeout(timeout_seconds):
+            async with asyncio.timeout(REFRESH_INTERVAL_SECONDS):
                 await self._change_event.wait()
         self._change_event.clear()
         changed_channels, self._changed_channels = self._changed_channels, set()

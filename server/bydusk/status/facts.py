@@ -129,11 +129,28 @@ def build_dispatcher_prompts(trip: Trip) -> list[str]:
     ]
 
 
-def build_suggested_steps(trip: Trip) -> list[str]:
-    """Return the steps for an overdue trip, regardless of trip.state."""
+def list_initial_steps(traveller_name: str) -> list[str]:
     return [
-        f"Try to reach {trip.owner.display_name}.",
+        f"Try to reach {traveller_name}.",
         "Check the start point, if you safely can.",
         "No answer? Call emergency services and read them the details below.",
         "Record what you did.",
+    ]
+
+
+def is_help_call_current(trip: Trip, help_called_at: datetime) -> bool:
+    """Return False for a call that precedes an extend or a reopen, and may have been withdrawn."""
+    return help_called_at >= max(trip.deadline_at, trip.overdue_at or trip.deadline_at)
+
+
+def build_suggested_steps(trip: Trip, help_called_at: datetime | None = None) -> list[str]:
+    """Return the steps for an overdue trip, regardless of trip.state."""
+    name = trip.owner.display_name
+    if help_called_at is None or not is_help_call_current(trip, help_called_at):
+        return list_initial_steps(name)
+    return [
+        f"Keep trying to reach {name}.",
+        "Keep your phone on, in case rescuers call.",
+        "If you learn anything new, tell emergency services.",
+        f"If you reach {name}, record it.",
     ]

@@ -2,6 +2,7 @@
 
 import base64
 import hashlib
+from dataclasses import dataclass
 from datetime import datetime
 from pathlib import Path
 
@@ -24,15 +25,18 @@ def compute_hash_source(content: str) -> str:
     return f"'sha256-{base64.b64encode(digest).decode()}'"
 
 
-# Both are inlined, so that a page is complete after one request on a weak connection.
-STYLESHEET = read_static_files("tokens.css", "layout.css", "controls.css")
-STATUS_SCRIPT = read_static_files()
+# These are inlined, so that a page is complete after one request on a weak connection.
+STYLESHEET = read_static_files(
+    "tokens.css", "layout.css", "controls.css", "trip.css", "map.css", "status.css", "print.css"
+)
+FORMS_SCRIPT = read_static_files("forms.js")
+STATUS_SCRIPT = read_static_files("status.js")
 
 CONTENT_SECURITY_POLICY = "; ".join(
     [
         "default-src 'none'",
         f"style-src {compute_hash_source(STYLESHEET)}",
-        f"script-src {compute_hash_source(STATUS_SCRIPT)}",
+        f"script-src {compute_hash_source(FORMS_SCRIPT)} {compute_hash_source(STATUS_SCRIPT)}",
         "img-src 'self' data: https://maps.googleapis.com/maps/api/staticmap",
         "connect-src 'self'",
         "form-action 'self'",
@@ -47,6 +51,18 @@ PAGE_HEADERS = {
     "X-Content-Type-Options": "nosniff",
     "X-Robots-Tag": "noindex, nofollow",
 }
+
+
+@dataclass(frozen=True)
+class PageState:
+    """The `page` variable of a template. Each form posts to {path}/{action}."""
+
+    path: str
+    # The action whose confirmation sheet is open.
+    open_action: str | None = None
+    # The error and the note of a rejected submission, which the page shows again.
+    error_message: str | None = None
+    note: str = ""
 
 
 def mark_elapsed_time(text: str, since: datetime | None, now: datetime) -> str:
@@ -69,10 +85,16 @@ templates = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
-templates.filters.update(format_instant=format_instant, mark_elapsed_time=mark_elapsed_time)
-templates.filters.update(format_duration=format_duration)
+templates.filters.update(
+    format_instant=format_instant,
+    format_duration=format_duration,
+    mark_elapsed_time=mark_elapsed_time,
+)
 templates.globals.update(
-    STYLESHEET=STYLESHEET, STATUS_SCRIPT=STATUS_SCRIPT, MAX_NOTE_LENGTH=MAX_NOTE_LENGTH
+    STYLESHEET=STYLESHEET,
+    FORMS_SCRIPT=FORMS_SCRIPT,
+    STATUS_SCRIPT=STATUS_SCRIPT,
+    MAX_NOTE_LENGTH=MAX_NOTE_LENGTH,
 )
 
 

@@ -73,6 +73,17 @@ button {
   min-width: max-content;
 }
 
+.button-grid {
+  display: grid;
+  grid-template-columns: repeat(3, 1fr);
+  gap: 8px;
+  font-size: 1rem;
+}
+
+.button-grid .button {
+  padding: 8px 2px;
+}
+
 .text-link {
   display: inline-flex;
   gap: 6px;

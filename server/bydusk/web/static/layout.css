@@ -107,7 +107,7 @@ ul {
 .hero-text {
   max-width: var(--page-width);
   margin: 0 auto;
-  padding: clamp(20px, 3vw, 36px) 20px 0;
+  padding: var(--hero-padding) 20px 0;
 }
 
 .hero-summary {
@@ -145,11 +145,13 @@ ul {
 .card {
   display: flex;
   flex-direction: column;
-  gap: 12px;
+  gap: var(--card-gap);
 }
 
 .card {
-  padding: 18px 16px;
+  --card-gap: 12px;
+
+  padding: var(--card-padding);
   border-radius: 16px;
   background: var(--surface);
   box-shadow: var(--shadow);
@@ -220,9 +222,5 @@ ul {
 @media screen and (min-width: 600px) {
   .page {
     padding: 0 20px;
-  }
-
-  .card {
-    padding: 24px;
   }
 }

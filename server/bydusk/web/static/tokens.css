@@ -23,8 +23,20 @@
   --sky: linear-gradient(#1e3a8a, #2563eb calc(100% - 130px), #6ea3f7 calc(100% - 60px));
   --plot-background: #e6efdf;
   --plot-grid: #d0dfc4;
+  --plot-track: #2563eb;
   --shadow: 0 2px 12px rgb(15 23 42 / 4%), 0 6px 16px rgb(15 23 42 / 6%);
   --page-width: 36rem;
+  --hero-padding: 20px;
+  --card-padding: 16px;
+  --card-gap: 12px;
+}
+
+@media screen and (min-width: 600px) {
+  :root {
+    --hero-padding: 36px;
+    --card-padding: 24px;
+    --card-gap: 20px;
+  }
 }
 
 @media screen and (prefers-color-scheme: dark) {
@@ -50,6 +62,7 @@
     --sky: linear-gradient(#0b1437, #1e3a8a calc(100% - 130px), #3b72e8 calc(100% - 60px));
     --plot-background: #14232a;
     --plot-grid: #21363f;
+    --plot-track: #60a5fa;
     --shadow: 0 0 0 1px var(--divider);
   }
 }

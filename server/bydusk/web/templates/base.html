@@ -13,5 +13,6 @@
 <body>
   {% include "icons.html" %}
   {% block body required %}{% endblock %}
+  <script type="module">{{ FORMS_SCRIPT }}</script>
 </body>
 </html>

@@ -39,6 +39,46 @@
 </div>
 {% endmacro %}
 
+{# A live update replaces each region by its id, so an unused region is rendered empty. #}
+{% macro card_region(id, is_visible=true) %}
+<section id="{{ id }}" class="card" data-region{{ "" if is_visible else " hidden" }}>
+{% if is_visible %}{{ caller() }}{% endif %}
+</section>
+{% endmacro %}
+
+{# Opens the sheet of `action`: in place with JavaScript, by a page load without. #}
+{% macro sheet_link(action, label, class) -%}
+<a class="{{ class }}" href="{{ page.path }}?action={{ action }}" data-opens="{{ action }}-sheet">{{ label }}</a>
+{%- endmacro %}
+
+{% macro sheet(action, title) %}
+{% set is_open = page.open_action == action %}
+<dialog id="{{ action }}-sheet" aria-labelledby="{{ action }}-title"{{ " open" if is_open else "" }}>
+  <form class="card sheet" method="post" action="{{ page.path }}/{{ action }}">
+    <h2 id="{{ action }}-title" tabindex="-1"{{ " autofocus" if is_open else "" }}>{{ title }}</h2>
+    {% if is_open and page.error_message %}
+    {% call notice("danger", "alert") %}{{ page.error_message }}{% endcall %}
+    {% endif %}
+    {{ offline_notice() }}
+    {{ caller() }}
+    <a class="button button-ghost" href="{{ page.path }}" data-closes>Cancel</a>
+  </form>
+</dialog>
+{% endmacro %}
+
+{% macro offline_notice() %}
+<div data-offline-notice hidden>
+  {% call notice("danger", "alert") %}You’re offline, so this wasn’t sent. Try again when you have a connection.{% endcall %}
+</div>
+{% endmacro %}
+
+{% macro opt_out_sheet(traveller_name) %}
+{% call sheet("opt-out", "Stop being " ~ traveller_name ~ "’s contact?") %}
+<p>You won’t hear from us if <bdi>{{ traveller_name }}</bdi> is overdue, even on a trip that has already started. We’ll tell them, so they can ask someone else.</p>
+<button class="button button-danger">Yes, stop my alerts</button>
+{% endcall %}
+{% endmacro %}
+
 {% macro footer() %}
 <footer class="footer">
   <p>Bydusk is not an emergency service and never calls anyone. Notices can fail, and a position can be hours old.</p>

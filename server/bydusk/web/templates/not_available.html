@@ -1,18 +1,15 @@
-{% extends "base.html" %}
-{% from "components.html" import footer, hero, icon_row %}
+{% extends "simple_page.html" %}
+{% from "components.html" import icon_row %}
 
 {% block title %}Not available{% endblock %}
+{% block summary %}This link has expired, was switched off, or was copied with a part missing.{% endblock %}
 
-{% block body %}
-{% call hero("Not available") %}This link has expired, was switched off, or was copied with a part missing.{% endcall %}
-<main class="page">
-  <section class="card">
-    <h2>What you can do</h2>
-    <ul class="icon-rows">
-      {% call icon_row("mail", "Check your newest email from Bydusk") %}Trip links stop working 7 days after the trip ends, or as soon as the trip is deleted.{% endcall %}
-      {% call icon_row("phone", "Worried about someone?") %}Try to reach them. If you can’t, call emergency services. Don’t wait for this page.{% endcall %}
-    </ul>
-  </section>
-</main>
-{{ footer() }}
+{% block content %}
+<section class="card">
+  <h2>What you can do</h2>
+  <ul class="icon-rows">
+    {% call icon_row("mail", "Check your newest Bydusk email") %}Trip links stop working 7 days after the trip ends, or as soon as the trip is deleted.{% endcall %}
+    {% call icon_row("phone", "Worried about someone?") %}Try to reach them. If you can’t, call emergency services. Don’t wait for this page.{% endcall %}
+  </ul>
+</section>
 {% endblock %}

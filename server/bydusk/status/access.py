@@ -1,0 +1,58 @@
+"""Resolves the tokens in emailed links. Unknown, expired and revoked ones are indistinguishable."""
+
+from collections.abc import Iterable, Sequence
+
+from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy.orm import Session, contains_eager, joinedload
+
+from bydusk.clock import get_current_time
+from bydusk.errors import NotFoundError
+from bydusk.models import Trip, TripContact
+from bydusk.models.trip import STATUS_LINK_LIFETIME
+
+
+def build_unexpired_trip_condition() -> ColumnElement[bool]:
+    return or_(Trip.ended_at.is_(None), Trip.ended_at > get_current_time() - STATUS_LINK_LIFETIME)
+
+
+def begin_snapshot(session: Session) -> None:
+    """Start the transaction so that no later read sees rows newer than the access check."""
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
+def find_trip_contacts(session: Session, status_tokens: Iterable[str]) -> Sequence[TripContact]:
+    return session.scalars(
+        select(TripContact)
+        .join(TripContact.trip)
+        .where(
+            TripContact.status_token.in_(status_tokens),
+            TripContact.revoked_at.is_(None),
+            build_unexpired_trip_condition(),
+        )
+        .options(contains_eager(TripContact.trip).joinedload(Trip.owner, innerjoin=True))
+    ).all()
+
+
+def get_trip_contact_by_token(session: Session, status_token: str) -> TripContact:
+    trip_contacts = find_trip_contacts(session, [status_token])
+    if not trip_contacts:
+        raise NotFoundError
+    return trip_contacts[0]
+
+
+def get_running_trip_by_status_token(session: Session, status_token: str) -> Trip:
+    trip = get_trip_contact_by_token(session, status_token).trip
+    if trip.ended_at is not None:
+        raise NotFoundError
+    return trip
+
+
+def get_trip_by_owner_token(session: Session, owner_token: str) -> Trip:
+    trip = session.scalar(
+        select(Trip)
+        .where(Trip.owner_token == owner_token, build_unexpired_trip_condition())
+        .options(joinedload(Trip.owner, innerjoin=True))
+    )
+    if trip is None:
+        raise NotFoundError
+    return trip

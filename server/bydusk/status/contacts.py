@@ -1,0 +1,44 @@
+"""The contacts of a trip with their alert results, without addresses or tokens."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from bydusk.models import ContactLink, DeliveryStatus, Trip, TripContact, TripState
+from bydusk.notifications.queries import get_alert_statuses
+from bydusk.status.schemas import StatusContact
+
+ALERT_STATUS_DESCRIPTIONS = {
+    DeliveryStatus.SENT: "Alert sent",
+    DeliveryStatus.QUEUED: "Still trying to send the alert",
+    DeliveryStatus.FAILED: "Alert could not be delivered",
+    DeliveryStatus.CANCELLED: "Not alerted",
+    None: "Not alerted",
+}
+
+
+def describe_alert_status(trip: Trip, alert_status: DeliveryStatus | None) -> str:
+    if alert_status is None and trip.state is TripState.ACTIVE:
+        return "Will get an alert if the trip runs overdue"
+    return ALERT_STATUS_DESCRIPTIONS[alert_status]
+
+
+def get_status_contacts(session: Session, trip: Trip) -> dict[UUID, StatusContact]:
+    """Return the unrevoked contacts by contact link id, each with is_viewer=False."""
+    alert_statuses = get_alert_statuses(session, trip)
+    rows = session.execute(
+        select(ContactLink.id, ContactLink.contact_name)
+        .join(TripContact)
+        .where(TripContact.trip_id == trip.id, TripContact.revoked_at.is_(None))
+        .order_by(ContactLink.contact_name, ContactLink.id)
+    )
+    return {
+        link_id: StatusContact(
+            contact_name=contact_name,
+            is_viewer=False,
+            alert_status=alert_statuses.get(link_id),
+            description=describe_alert_status(trip, alert_statuses.get(link_id)),
+        )
+        for link_id, contact_name in rows
+    }

@@ -1,0 +1,133 @@
+@page {
+  margin: 10mm 12mm;
+}
+
+/* One A4 or Letter page for a rescuer: the facts on the left, the map and photo on the right. */
+@media print {
+  :root {
+    --background: #fff;
+    --surface-muted: #fff;
+    --divider: #cbd5e1;
+    --shadow: none;
+    --page-width: none;
+    --card-padding: 0px;
+
+    font-size: 11px;
+  }
+
+  .connection,
+  .freshness,
+  .hero-illustration,
+  .button-row,
+  .icon-button,
+  .text-link,
+  .timeline li:nth-child(n + 6),
+  dialog[open],
+  #steps,
+  #positions,
+  #contacts,
+  #plan {
+    display: none;
+  }
+
+  #generated-at {
+    grid-row: 4;
+    margin: 0;
+    text-align: left;
+  }
+
+  h1 {
+    font-size: 1.625rem;
+  }
+
+  .hero,
+  .hero-text,
+  .card,
+  .prompts {
+    padding: 0;
+    border-radius: 0;
+    background: none;
+    color: var(--text);
+  }
+
+  .brand,
+  .hero-summary {
+    margin: 4px 0;
+  }
+
+  .page {
+    margin: 10px 0 0;
+    padding: 0;
+  }
+
+  .page:has(.plot) {
+    display: grid;
+    grid-template: auto auto 1fr / 5fr 3fr;
+    gap: 0 20px;
+  }
+
+  .page .stack {
+    display: contents;
+  }
+
+  .page .card {
+    grid-column: 2;
+    gap: 6px;
+    margin-bottom: 8px;
+  }
+
+  #dispatcher {
+    grid-area: 1 / 1 / 4;
+  }
+
+  .fact {
+    display: grid;
+    grid-template-columns: 11rem 1fr;
+    gap: 8px;
+    padding: 3px 0;
+  }
+
+  .line {
+    display: inline;
+  }
+
+  .line + .line::before {
+    content: '· ';
+  }
+
+  .timeline li {
+    padding-bottom: 4px;
+  }
+
+  .timeline li::before {
+    top: 2px;
+  }
+
+  .timeline li::after {
+    display: none;
+  }
+
+  .timeline blockquote {
+    display: -webkit-box;
+    margin: 0;
+    padding: 0;
+    overflow: hidden;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 3;
+  }
+
+  #map {
+    print-color-adjust: exact;
+  }
+
+  #photo img {
+    max-height: 55mm;
+    object-position: left;
+  }
+
+  .footer {
+    max-width: none;
+    padding: 4px 0 0;
+    text-align: left;
+  }
+}
