@@ -153,9 +153,13 @@ def create_sample_contexts() -> dict[str, NoticeContext]:
         "owner-help-called": create_owner_context(NoticeKind.HELP_CALLED, help_called),
         "owner-reopened": create_owner_context(NoticeKind.REOPENED, reopened),
         "owner-reached": create_owner_context(NoticeKind.REACHED, reached),
-        "owner-opt-out": create_link_context(NoticeKind.CONTACT_OPTED_OUT),
-        "owner-opt-out-running-trip": create_link_context(NoticeKind.CONTACT_OPTED_OUT, active),
-        "owner-opt-out-no-contacts": create_link_context(NoticeKind.CONTACT_OPTED_OUT, no_contacts),
+        "owner-contact-opted-out": create_link_context(NoticeKind.CONTACT_OPTED_OUT),
+        "owner-contact-opted-out-mid-trip": create_link_context(
+            NoticeKind.CONTACT_OPTED_OUT, active
+        ),
+        "owner-last-contact-opted-out": create_link_context(
+            NoticeKind.CONTACT_OPTED_OUT, no_contacts
+        ),
     }
 
 

@@ -3,8 +3,13 @@
 Any of them can be the first that its recipient reads, so each has the dispatcher facts.
 """
 
-from bydusk.formatting import format_decimal_degrees, format_duration, format_instant
-from bydusk.models import EventKind, TripEvent
+from bydusk.formatting import (
+    format_decimal_degrees,
+    format_distance,
+    format_duration,
+    format_instant,
+)
+from bydusk.models import EventKind, Position, TripEvent
 from bydusk.notifications.content.context import ContactContext, TripSnapshot
 from bydusk.notifications.content.links import build_status_link
 from bydusk.notifications.content.phrases import (
@@ -101,7 +106,7 @@ def build_alert_content(
             *build_note_push_sentences(action),
             *steps_section.steps,
             f"Start point: {format_inline(snapshot.trip.start_label)}.",
-            describe_last_position(snapshot),
+            *describe_positions(snapshot),
         ],
     )
 
@@ -113,14 +118,22 @@ def describe_response(snapshot: TripSnapshot, default: str = "It may only be a d
     return describe_action(snapshot.trip, snapshot.contact_actions[-1])
 
 
-def describe_last_position(snapshot: TripSnapshot) -> str:
-    position = snapshot.positions.last
-    if position is None:
-        return "No position reported."
+def describe_positions(snapshot: TripSnapshot) -> list[str]:
+    last, last_precise = snapshot.positions
+    if last is None:
+        return ["No position reported."]
+    sentences = [f"Last position: {describe_position(snapshot, last)}."]
+    if last_precise is not None:
+        sentences.append(f"Last precise position: {describe_position(snapshot, last_precise)}.")
+    return sentences
+
+
+def describe_position(snapshot: TripSnapshot, position: Position) -> str:
     coordinates = format_decimal_degrees(position.lat, position.lon)
+    accuracy_label = format_distance(position.accuracy_m)
     time_label = format_instant(position.recorded_at, snapshot.trip.time_zone)
     age_label = format_duration(snapshot.now - position.recorded_at)
-    return f"Last position: {coordinates} on {time_label} ({age_label} ago)."
+    return f"within {accuracy_label} of {coordinates} on {time_label} ({age_label} ago)"
 
 
 def describe_other_contacts(context: ContactContext) -> str:

@@ -12,7 +12,6 @@ from bydusk.notifications.content.phrases import (
     build_emergency_update_sections,
     build_note_push_sentences,
     build_note_sections,
-    describe_action,
     format_deadline,
     format_inline,
     format_return_time,
@@ -48,8 +47,8 @@ def build_reached_content(context: ContactContext) -> NoticeContent:
         severity=StatusSeverity.SUCCESS,
         headline=f"{actor} reached {name}",
         subject_suffix="the alert is over",
-        summary=f"They say that {name} has either returned or is with help.",
-        outcome=describe_action(trip, action),
+        summary=f"That means {name} has either returned or is with help.",
+        outcome=f"The alert ended on {format_instant(action.at, trip.time_zone)}.",
         action=action,
     )
 
@@ -128,8 +127,9 @@ def build_closing_content(
             ),
         ],
         push_sentences=[
-            outcome,
             *get_paragraphs(update_sections),
             *build_note_push_sentences(action),
+            cause,
+            outcome,
         ],
     )

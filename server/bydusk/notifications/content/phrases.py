@@ -1,6 +1,5 @@
 """Sentence fragments and sections that several kinds of notice share."""
 
-import re
 import unicodedata
 from collections.abc import Sequence
 
@@ -10,10 +9,8 @@ from bydusk.notifications.content.context import TripSnapshot
 from bydusk.notifications.content.structure import Note, Section
 
 MAX_LISTED_NAME_COUNT = 3
-MAX_PUSH_NOTE_LENGTH = 140
-# Bidirectional classes of right-to-left letters and of explicit direction controls.
-REORDERING_BIDI_CLASSES = frozenset({"R", "AL", "RLE", "RLO", "RLI", "LRE", "LRO", "LRI", "FSI"})
-BIDI_ISOLATE_PATTERN = re.compile("[\u2066-\u2069]")
+MAX_PUSH_NOTE_LENGTH = 120
+RIGHT_TO_LEFT_BIDI_CLASSES = frozenset({"R", "AL"})
 ACTION_PHRASES = {
     EventKind.REACHED: "ended the alert",
     EventKind.HELP_CALLED: "called for help",
@@ -24,9 +21,9 @@ ACTION_PHRASES = {
 def format_inline(user_text: str) -> str:
     """Return user_text as one line that cannot reorder the sentence around it."""
     line = " ".join(user_text.split())
-    if line.isascii() or REORDERING_BIDI_CLASSES.isdisjoint(map(unicodedata.bidirectional, line)):
+    bidi_classes = map(unicodedata.bidirectional, line)
+    if line.isascii() or RIGHT_TO_LEFT_BIDI_CLASSES.isdisjoint(bidi_classes):
         return line
-    line = BIDI_ISOLATE_PATTERN.sub("", line)
     return f"\N{FIRST STRONG ISOLATE}{line}\N{POP DIRECTIONAL ISOLATE}"
 
 
