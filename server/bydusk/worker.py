@@ -32,28 +32,30 @@ LOGIN_CHECK_INTERVAL_SECONDS = 300
 logger = structlog.get_logger()
 
 
+def enqueue_due_notices(session_factory: SessionFactory) -> None:
+    # Separate transactions: an error in a later step must not roll back an overdue notice.
+    for run_step in (mark_overdue_trips, enqueue_due_repeats, enqueue_due_reminders):
+        with session_factory.begin() as session:
+            run_step(session)
+
+
 class Worker:
     """One loop for due trips and one per channel, so that none can delay another."""
 
     def __init__(
         self, session_factory: SessionFactory, adapters: Adapters, settings: Settings
     ) -> None:
-        self._session_factory = session_factory
         self.dispatchers = [
             Dispatcher(channel, session_factory, adapters, settings) for channel in Channel
         ]
-        self.trip_loop = PollingLoop("trips", lambda: asyncio.to_thread(self.enqueue_due_notices))
+        self.trip_loop = PollingLoop(
+            "trips", lambda: asyncio.to_thread(enqueue_due_notices, session_factory)
+        )
         self._loops = [self.trip_loop, *(item.polling_loop for item in self.dispatchers)]
 
     @property
     def last_iteration_at(self) -> datetime:
         return min(loop.last_iteration_at for loop in self._loops)
-
-    def enqueue_due_notices(self) -> None:
-        # Separate transactions: an error in a later step must not roll back an overdue notice.
-        for run_step in (mark_overdue_trips, enqueue_due_repeats, enqueue_due_reminders):
-            with self._session_factory.begin() as session:
-                run_step(session)
 
     @contextmanager
     def wake_on_enqueue(self, session_factory: SessionFactory) -> Iterator[None]:
@@ -115,9 +117,9 @@ async def run_worker(app: FastAPI) -> AsyncIterator[None]:
     worker = app.state.worker = Worker(session_factory, adapters, settings)
     async with AsyncExitStack() as stack:
         stack.callback(engine.dispose)
-        stack.push_async_callback(adapters.email_sender.close)
+        stack.push_async_callback(adapters.email_sender.aclose)
         if adapters.push_sender is not None:
-            stack.push_async_callback(adapters.push_sender.close)
+            stack.push_async_callback(adapters.push_sender.aclose)
         stack.enter_context(worker.wake_on_enqueue(session_factory))
         stack.enter_context(worker.wake_on_enqueue(app.state.session_factory))
         await stack.enter_async_context(worker.run_loops())

@@ -26,5 +26,5 @@ class FakePushSender:
             self.pushes.append(RecordedPush(title, body, data, time_sensitive, user_id))
         return self.result
 
-    async def close(self) -> None:
+    async def aclose(self) -> None:
         """Do nothing: there is no connection to close."""

@@ -13,6 +13,7 @@ import httpx
 from tests.fakes.smtp_sink import find_free_port
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
+APP_ARGUMENTS = ("--factory", "tests.process_entry:create_process_app")
 WAIT_TIMEOUT_SECONDS = 60
 
 
@@ -52,7 +53,9 @@ class ServerProcess:
 
 
 @contextmanager
-def run_server_process(database_url, smtp_url, log_file=None, **environment):
+def run_server_process(
+    database_url, smtp_url, log_file=None, app_arguments=APP_ARGUMENTS, **environment
+):
     """Yield a listening server. environment holds further variables, such as settings."""
     port = find_free_port()
     url = f"http://127.0.0.1:{port}"
@@ -64,9 +67,8 @@ def run_server_process(database_url, smtp_url, log_file=None, **environment):
         "SECRET_KEY": "test-secret-key-of-at-least-32-characters",
         **{name: str(value) for name, value in environment.items()},
     }
-    arguments = ["--factory", "tests.process_entry:create_process_app", "--port", str(port)]
     process = subprocess.Popen(
-        [sys.executable, "-m", "uvicorn", *arguments],
+        [sys.executable, "-m", "uvicorn", *app_arguments, "--port", str(port)],
         cwd=SERVER_DIRECTORY,
         env=os.environ | variables,
         stdout=log_file,

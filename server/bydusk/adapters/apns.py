@@ -73,7 +73,7 @@ class ApnsPushSender:
         self._session_factory = session_factory
         self._http_client = http_client
         self._base_url = SANDBOX_URL if credentials.use_sandbox else PRODUCTION_URL
-        # Signing now makes a malformed private_key fail at startup.
+        self._signing_key = jwt.Key.load(credentials.private_key, "ES256")
         self._sign_provider_token()
 
     async def send(
@@ -89,7 +89,7 @@ class ApnsPushSender:
             return PushResult.SENT
         return PushResult.FAILED if PushResult.FAILED in results else PushResult.REJECTED
 
-    async def close(self) -> None:
+    async def aclose(self) -> None:
         await self._http_client.aclose()
 
     async def _send_to_device(self, push_token: str, payload: bytes) -> PushResult:
@@ -140,7 +140,7 @@ class ApnsPushSender:
         self._token_issued_at = get_current_time()
         self._provider_token = jwt.encode(
             {"iss": self._credentials.team_id, "iat": self._token_issued_at},
-            self._credentials.private_key,
+            self._signing_key,
             algorithm="ES256",
             headers={"kid": self._credentials.key_id},
         )

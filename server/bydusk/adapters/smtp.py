@@ -86,7 +86,7 @@ class SmtpEmailSender:
                 # A server that requires a login reports a missing one only in reply to MAIL.
                 await client.mail(self._sender_address)
 
-    async def close(self) -> None:
+    async def aclose(self) -> None:
         while self._idle_connections:
             self._idle_connections.pop().client.close()
 
