@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 from pydantic_core import to_jsonable_python
+from sqlalchemy import text
 
 from bydusk.auth.sessions import issue_session_token
 from bydusk.clock import get_current_time
@@ -83,6 +84,19 @@ def insert_trip(session, owner, contact_links, return_at=None, grace_min=15, **o
 def insert_position(session, trip, **overrides):
     defaults = {"lat": 46.523, "lon": -121.4512, "accuracy_m": 8, "recorded_at": get_current_time()}
     return insert_row(session, Position(trip_id=trip.id, **defaults | overrides))
+
+
+def insert_track(session, trip_id, position_count, interval=timedelta(seconds=30)):
+    """Insert a northbound track whose last position is recorded now."""
+    statement = text("""
+        INSERT INTO positions (trip_id, recorded_at, lat, lon, accuracy_m, received_at)
+        SELECT :trip_id, :now - n * :interval, 46.6 - n * 0.000005, -121.45 + sin(n / 500.0) / 100,
+            8, :now
+        FROM generate_series(:position_count - 1, 0, -1) AS n
+    """)
+    parameters = {"trip_id": trip_id, "position_count": position_count, "interval": interval}
+    session.execute(statement, parameters | {"now": get_current_time()})
+    session.commit()
 
 
 def create_trip_payload(contact_links, **overrides):
