@@ -27,6 +27,7 @@ export interface Adapters {
   camera: Camera;
   backgroundTask: BackgroundTask;
   system: System;
-  MapView: ComponentType<MapViewProps>;
+  /** Null without a Google Maps key. */
+  MapView: ComponentType<MapViewProps> | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,4 +1,4 @@
-/** The subset of async-storage in use. Writes reject when the device's storage is full. */
+/** The subset of async-storage in use. Calls run in order; writes reject when storage is full. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

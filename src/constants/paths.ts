@@ -1,0 +1,4 @@
+export const HOME_PATH = '/';
+export const ACTIVE_TRIP_PATH = '/trip/active';
+export const CONFIRM_BACK_PATH = '/trip/active?dialog=confirm-back';
+export const EXTEND_TRIP_PATH = '/trip/extend';

@@ -1,0 +1,35 @@
+import { useStore } from 'zustand';
+
+import type { CommandRejection } from '@/types/trip';
+
+import { useServices } from './useServices';
+
+const STORAGE_WARNING =
+  'Your phone’s storage is full. Free some space, or anything unsent is lost if Bydusk closes.';
+
+export interface SyncStatus {
+  isSending: boolean;
+  /** The last attempt to reach the server failed. */
+  hasFailed: boolean;
+  commandCount: number;
+  rejection: CommandRejection | null;
+  storageWarning: string | null;
+  /** The current trip's photo, until it has been uploaded. */
+  pendingPhotoUri: string | null;
+}
+
+export function useSyncStatus(): SyncStatus {
+  const { sync, tripRecord } = useServices().stores;
+  return {
+    isSending: useStore(sync, (state) => state.isSending),
+    hasFailed: useStore(sync, (state) => state.hasFailed),
+    commandCount: useStore(tripRecord, (record) => record.commands.length),
+    rejection: useStore(tripRecord, (record) => record.rejection),
+    storageWarning: useStore(sync, (state) => (state.hasStorageError ? STORAGE_WARNING : null)),
+    pendingPhotoUri: useStore(
+      tripRecord,
+      ({ pendingPhotos, openTrip }) =>
+        pendingPhotos.find((photo) => photo.tripId === openTrip?.id)?.uri ?? null,
+    ),
+  };
+}

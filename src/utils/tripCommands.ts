@@ -1,0 +1,31 @@
+import { CHECK_IN_EXTENSION_MS } from '@/constants/tripRules';
+import type { CreateTripRequest } from '@/types/api.generated';
+import type { EndCommand, StartCommand, TripCommand } from '@/types/trip';
+
+export function isStartCommand(command: TripCommand): command is StartCommand {
+  return command.kind === 'start';
+}
+
+export function isEndCommand(command: TripCommand): command is EndCommand {
+  return command.kind === 'back' || command.kind === 'cancel';
+}
+
+/** The return time after the server has applied `commands`, none of which moves it earlier. */
+export function getRequestedReturnAtMs(returnAt: string, commands: TripCommand[]): number {
+  const requestedTimes = commands.flatMap((command) => {
+    if (command.kind === 'extend') return Date.parse(command.body.return_at);
+    if (command.kind !== 'checkin') return [];
+    return Date.parse(command.body.checked_in_at) + CHECK_IN_EXTENSION_MS;
+  });
+  return Math.max(Date.parse(returnAt), ...requestedTimes);
+}
+
+/** Merges later commands into a start, so that a late start alerts no one before they arrive. */
+export function buildStartRequest(start: StartCommand, queue: TripCommand[]): CreateTripRequest {
+  const commands = queue.filter((command) => command.tripId === start.tripId);
+  return {
+    ...start.body,
+    return_at: new Date(getRequestedReturnAtMs(start.body.return_at, commands)).toISOString(),
+    ended_at: commands.find(isEndCommand)?.body.ended_at,
+  };
+}

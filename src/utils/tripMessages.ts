@@ -1,0 +1,134 @@
+import type { TripResponse } from '@/types/api.generated';
+import type { CommandKind, CommandRejection, CurrentTrip, UnsentChange } from '@/types/trip';
+
+import {
+  formatCoordinates,
+  formatInstant,
+  formatNames,
+  formatTimeWithDay,
+  type Instant,
+} from './format';
+
+export interface Message {
+  title: string;
+  message: string;
+}
+
+export const UNSENT_TITLES: Record<CommandKind, string> = {
+  start: 'Your alert isn’t confirmed yet',
+  extend: 'Your extra time isn’t confirmed yet',
+  checkin: 'Your check-in isn’t confirmed yet',
+  back: '“I’m back” isn’t confirmed yet',
+  cancel: 'Your cancellation isn’t confirmed yet',
+};
+
+export const REJECTION_TITLES: Record<CommandRejection['kind'], string> = {
+  start: 'Your trip didn’t start, so it has no alert',
+  extend: 'Your extra time wasn’t added',
+  checkin: 'Your check-in wasn’t accepted',
+  back: '“I’m back” wasn’t accepted',
+  cancel: 'Your trip wasn’t cancelled',
+  photo: 'Your photo wasn’t saved',
+};
+
+export function formatContactNames({ contacts }: TripResponse): string {
+  return formatNames(contacts.map((contact) => contact.contact_name)) || 'Your contacts';
+}
+
+function describeAlertRisk(trip: CurrentTrip, unsent: UnsentChange, nowMs: number): string {
+  const names = formatContactNames(trip.details);
+  const earliestTime = formatTimeWithDay(unsent.earliestAlertAtMs, nowMs);
+  if (nowMs >= unsent.earliestAlertAtMs) {
+    return `${names} may have been alerted at ${earliestTime}. Find signal to update them.`;
+  }
+  if (!trip.isInProgress) {
+    return `${names} may still be alerted at ${earliestTime} unless you find signal.`;
+  }
+  if (unsent.latestAlertAtMs <= unsent.earliestAlertAtMs) {
+    return `${names} will still be alerted at ${earliestTime} if you’re not back.`;
+  }
+  const latestTime = formatTimeWithDay(unsent.latestAlertAtMs, nowMs);
+  return `${names} may be alerted at ${earliestTime}, at the latest ${latestTime}.`;
+}
+
+export function describeUnsentChange(trip: CurrentTrip, nowMs: number): Message | null {
+  const { unsent, previousTripAlertAtMs } = trip;
+  if (!unsent) return null;
+  const title = UNSENT_TITLES[unsent.kind];
+  if (trip.details.ended_at) return { title, message: 'No alert is set any more.' };
+
+  const sentences = [
+    unsent.kind === 'start'
+      ? 'Find signal before you leave. Until then, no one may hear if you’re late.'
+      : describeAlertRisk(trip, unsent, nowMs),
+  ];
+  if (previousTripAlertAtMs !== null) {
+    const time = formatTimeWithDay(previousTripAlertAtMs, nowMs);
+    sentences.push(`The end of your last trip isn’t confirmed either. Its alert time is ${time}.`);
+  }
+  return { title, message: sentences.join(' ') };
+}
+
+/** Describes the state that the server has just acknowledged. */
+export function describeConfirmedTrip(trip: TripResponse, nowMs: number): Message {
+  if (trip.ended_at) return { title: 'Your trip has ended', message: 'No alert is set any more.' };
+  if (trip.contacts.length === 0) {
+    return { title: 'No one will be alerted', message: 'Add a contact to your trip.' };
+  }
+  if (trip.state === 'overdue') {
+    return { title: 'Your trip is overdue', message: 'If you’re safe, end it or add more time.' };
+  }
+  const alertTime = formatTimeWithDay(trip.deadline_at, nowMs);
+  return {
+    title: `Confirmed: back by ${formatTimeWithDay(trip.return_at, nowMs)}`,
+    message: `${formatContactNames(trip)} will be alerted at ${alertTime} if you’re not back.`,
+  };
+}
+
+function formatZonedTime(instant: Instant, timeZone: string): string {
+  return formatInstant(instant, {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+    timeZone,
+  });
+}
+
+/** The plan as a text message, which can get through where mobile data does not. */
+export function describeTripPlan({ details, requestedReturnAtMs }: CurrentTrip): string {
+  const { start_point: startPoint, time_zone: timeZone } = details;
+  return [
+    details.route_name ? `I’m going out alone: ${details.route_name}.` : 'I’m going out alone.',
+    `Start: ${startPoint.label} (${formatCoordinates(startPoint)})`,
+    `Left: ${formatZonedTime(details.started_at, timeZone)}`,
+    `Back by: ${formatZonedTime(requestedReturnAtMs, timeZone)}`,
+    details.route_description && `Route: ${details.route_description}`,
+    details.gear_description && `Clothing and gear: ${details.gear_description}`,
+    details.vehicle_description && `Vehicle: ${details.vehicle_description}`,
+    'You may not get an automatic alert. If you haven’t heard from me by then, try to reach me. ' +
+      'If you can’t, call the emergency services and read them this message.',
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+export function getSignOutWarning(trip: CurrentTrip | null, nowMs: number): string | null {
+  if (trip?.unsent && !trip.details.ended_at) {
+    const consequence =
+      trip.unsent.kind === 'start'
+        ? 'no one may hear if you’re late'
+        : 'your contacts may still be alerted';
+    return (
+      `${UNSENT_TITLES[trip.unsent.kind]}. It won’t be sent until you sign in again on this ` +
+      `phone, so ${consequence}.`
+    );
+  }
+  if (!trip?.isInProgress) return null;
+  return (
+    'Signing out doesn’t end your trip. Its alert time is still ' +
+    `${formatTimeWithDay(trip.deadlineAtMs, nowMs)}, but reminders and positions will stop.`
+  );
+}
