@@ -1,6 +1,7 @@
 """Renders a notice as an email or a push. Only load_notice_contexts queries the database."""
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+from markupsafe import Markup, escape
 
 from bydusk.adapters.email import EmailContent
 from bydusk.adapters.push import PushContent
@@ -44,6 +45,12 @@ OWNER_CONTENT_BUILDERS = {
     NoticeKind.REACHED: owner_notices.build_reached_content,
 }
 
+
+def escape_multiline(text: str) -> Markup:
+    """Escape text and convert its line breaks to <br>, because Outlook ignores white-space."""
+    return Markup(str(escape(text)).replace("\n", "<br>"))
+
+
 TEMPLATE_ENVIRONMENT = Environment(
     loader=PackageLoader("bydusk.notifications.content"),
     autoescape=select_autoescape(),
@@ -51,6 +58,7 @@ TEMPLATE_ENVIRONMENT = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+TEMPLATE_ENVIRONMENT.filters["escape_multiline"] = escape_multiline
 HTML_TEMPLATE = TEMPLATE_ENVIRONMENT.get_template("email.html")
 TEXT_TEMPLATE = TEMPLATE_ENVIRONMENT.get_template("email.txt")
 

@@ -3,6 +3,8 @@
 Any of them can be the first that its recipient reads, so each has the dispatcher facts.
 """
 
+from collections.abc import Iterator, Sequence
+
 from bydusk.formatting import (
     format_decimal_degrees,
     format_distance,
@@ -53,33 +55,31 @@ def build_overdue_repeat_content(context: ContactContext) -> NoticeContent:
 
 
 def build_help_called_content(context: ContactContext) -> NoticeContent:
+    trip = context.snapshot.trip
     action = context.get_action(EventKind.HELP_CALLED)
-    name = format_traveller_name(context.snapshot.trip)
-    return build_action_content(
+    name = format_traveller_name(trip)
+    return build_alert_content(
         context,
-        action,
         subject=f"{format_inline(action.actor)} called for help: {name} is still overdue",
         headline=f"Help has been called for {name}",
+        summary=f"{describe_due_time(trip)} {describe_action(trip, action)}",
+        action=action,
     )
 
 
 def build_reopened_content(context: ContactContext) -> NoticeContent:
-    action = context.get_action(EventKind.REOPENED)
-    headline = f"{format_traveller_name(context.snapshot.trip)} is overdue after all"
-    return build_action_content(
-        context,
-        action,
-        subject=f"{headline}: {format_inline(action.actor)} reopened the alert",
-        headline=headline,
-    )
-
-
-def build_action_content(
-    context: ContactContext, action: TripEvent, subject: str, headline: str
-) -> NoticeContent:
     trip = context.snapshot.trip
-    summary = f"{describe_due_time(trip)} {describe_action(trip, action)}"
-    return build_alert_content(context, subject, headline, summary, action)
+    action = context.get_action(EventKind.REOPENED)
+    actor = format_inline(action.actor)
+    headline = f"{format_traveller_name(trip)} is overdue after all"
+    correction = f"The report that they had been reached was withdrawn by {actor}."
+    return build_alert_content(
+        context,
+        subject=f"{headline}: {actor} reopened the alert",
+        headline=headline,
+        summary=f"{correction} {describe_due_time(trip)}",
+        action=action,
+    )
 
 
 def build_alert_content(
@@ -100,14 +100,9 @@ def build_alert_content(
             steps_section,
             *build_action_sections(snapshot),
             build_dispatcher_section(snapshot),
-            Section("When you call", paragraphs=build_dispatcher_prompts(snapshot.trip)),
+            Section("If you call", paragraphs=build_dispatcher_prompts(snapshot.trip)),
         ],
-        push_sentences=[
-            *build_note_push_sentences(action),
-            *steps_section.steps,
-            f"Start point: {format_inline(snapshot.trip.start_label)}.",
-            *describe_positions(snapshot),
-        ],
+        push_sentences=generate_push_sentences(snapshot, action, steps_section.steps),
     )
 
 
@@ -118,14 +113,18 @@ def describe_response(snapshot: TripSnapshot, default: str = "It may only be a d
     return describe_action(snapshot.trip, snapshot.contact_actions[-1])
 
 
-def describe_positions(snapshot: TripSnapshot) -> list[str]:
+def generate_push_sentences(
+    snapshot: TripSnapshot, action: TripEvent | None, steps: Sequence[str]
+) -> Iterator[str]:
+    yield from build_note_push_sentences(action) or steps
+    yield f"Start point: {format_inline(snapshot.trip.start_label)}."
     last, last_precise = snapshot.positions
     if last is None:
-        return ["No position reported."]
-    sentences = [f"Last position: {describe_position(snapshot, last)}."]
+        yield "No position reported."
+    else:
+        yield f"Last position: {describe_position(snapshot, last)}."
     if last_precise is not None:
-        sentences.append(f"Last precise position: {describe_position(snapshot, last_precise)}.")
-    return sentences
+        yield f"Last precise position: {describe_position(snapshot, last_precise)}."
 
 
 def describe_position(snapshot: TripSnapshot, position: Position) -> str:
@@ -146,10 +145,12 @@ def describe_other_contacts(context: ContactContext) -> str:
 
 
 def build_steps_section(context: ContactContext) -> Section:
-    page_content = "the map and a departure photo" if context.snapshot.has_photo else "the map"
+    snapshot = context.snapshot
+    help_calls = snapshot.get_actions(EventKind.HELP_CALLED)
+    page_content = "the map and a departure photo" if snapshot.has_photo else "the map"
     return Section(
         "What to do now",
-        steps=build_suggested_steps(context.snapshot.trip),
+        steps=build_suggested_steps(snapshot.trip, help_calls[-1].at if help_calls else None),
         button=build_status_link(context),
         hints=[
             f"The page has {page_content}, and is where you record what you did.",

@@ -76,11 +76,11 @@ def build_account_deleted_content(context: ContactContext) -> NoticeContent:
         headline=f"{format_traveller_name(trip)} deleted their Bydusk account",
         subject_suffix="please check on them",
         summary=(
-            "We don’t know whether they have returned. "
+            "We don’t know whether they have returned, so please check on them. "
             f"They had planned to be back by {format_return_time(trip)}."
         ),
         outcome=(
-            "There will be no more alerts or updates, so please check on them yourself. "
+            "There will be no more alerts or updates. "
             "If you can’t reach them and are worried, call the emergency services."
         ),
     )

@@ -51,41 +51,33 @@ def build_overdue_repeat_content(context: OwnerContext) -> NoticeContent:
 
 
 def build_missed_deadline_content(snapshot: TripSnapshot, headline: str) -> NoticeContent:
+    if not snapshot.contact_links:
+        return build_alert_content(
+            snapshot, headline, NO_CONTACT_SUBJECT_SUFFIX, NO_CONTACT_WARNING
+        )
     # The contacts' deliveries can still fail, so the text never says that they were alerted.
-    if snapshot.contact_links:
-        subject_suffix = "we’re alerting your contacts"
-        warning = f"We’re alerting {format_contact_names(snapshot.contact_links)}."
-    else:
-        subject_suffix, warning = NO_CONTACT_SUBJECT_SUFFIX, NO_CONTACT_WARNING
-    return build_alert_content(
-        snapshot,
-        subject=f"{headline}: {subject_suffix}",
-        headline=headline,
-        summary=f"{describe_due_time(snapshot.trip)} {warning}",
-    )
+    detail = f"We’re alerting {format_contact_names(snapshot.contact_links)}."
+    return build_alert_content(snapshot, headline, "we’re alerting your contacts", detail)
 
 
 def build_help_called_content(context: OwnerContext) -> NoticeContent:
     action = context.get_action(EventKind.HELP_CALLED)
-    headline = f"{format_inline(action.actor)} called for help for you"
     return build_alert_content(
         context.snapshot,
-        subject=f"{headline}: if you’re safe, say so now",
-        headline=headline,
-        summary=f"Your trip is overdue. {describe_due_time(context.snapshot.trip)}",
+        headline=f"{format_inline(action.actor)} called for help",
+        subject_suffix="if you’re safe, say so now",
+        detail="Your trip is overdue.",
         action=action,
     )
 
 
 def build_reopened_content(context: OwnerContext) -> NoticeContent:
-    trip = context.snapshot.trip
     action = context.get_action(EventKind.REOPENED)
-    headline = "You’re overdue again"
     return build_alert_content(
         context.snapshot,
-        subject=f"{headline}: {format_inline(action.actor)} reopened the alert",
-        headline=headline,
-        summary=f"{describe_due_time(trip)} {describe_action(trip, action)}",
+        headline="You’re overdue again",
+        subject_suffix=f"{format_inline(action.actor)} reopened the alert",
+        detail=describe_action(context.snapshot.trip, action),
         action=action,
     )
 
@@ -114,17 +106,17 @@ def build_reached_content(context: OwnerContext) -> NoticeContent:
 
 def build_alert_content(
     snapshot: TripSnapshot,
-    subject: str,
     headline: str,
-    summary: str,
+    subject_suffix: str,
+    detail: str,
     action: TripEvent | None = None,
 ) -> NoticeContent:
     sections = [build_reply_section(snapshot.trip), *build_emergency_update_sections(snapshot)]
     return NoticeContent(
-        subject=subject,
+        subject=f"{headline}: {subject_suffix}",
         severity=StatusSeverity.DANGER,
         headline=headline,
-        summary=summary,
+        summary=f"{describe_due_time(snapshot.trip)} {detail}",
         sections=[*sections, *build_note_sections(action)],
         push_sentences=[*get_paragraphs(sections), *build_note_push_sentences(action)],
     )

@@ -1,6 +1,6 @@
 """The channel-independent form of a notice. Every string is plain text, never markup."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from bydusk.status.schemas import StatusFact, StatusSeverity
@@ -44,8 +44,8 @@ class NoticeContent:
     # The email's first paragraph and the start of the push's body.
     summary: str
     sections: Sequence[Section]
-    # Sentences of the push's body after `summary`; a push has no sections.
-    push_sentences: Sequence[str] = ()
+    # Sentences of the push's body after `summary`. Rendering an email never iterates over them.
+    push_sentences: Iterable[str] = ()
     is_time_sensitive: bool = True
 
 
