@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
 
-function createTextSchema(maxLength: number): z.ZodString {
+export function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
 }
 

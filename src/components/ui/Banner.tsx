@@ -10,13 +10,30 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+interface BannerAction {
+  label: string;
+  onPress: () => void;
+}
+
+function ActionLink({ label, onPress, tone }: BannerAction & { tone: Tone }): ReactElement {
+  return (
+    <Touchable onPress={onPress} className="min-h-11 min-w-11 justify-center">
+      <Text variant="bodyStrong" color={`${tone}-text`} className="underline">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 export interface BannerProps {
   tone: Tone;
   title: string;
   /** A string, or strings mixed with nested Text elements. */
   message?: ReactNode;
   icon?: LucideIcon;
-  action?: { label: string; onPress: () => void };
+  action?: BannerAction;
+  /** Displayed only with `action`. */
+  secondaryAction?: BannerAction;
 }
 
 export function Banner({
@@ -25,6 +42,7 @@ export function Banner({
   message,
   icon = TriangleAlert,
   action,
+  secondaryAction,
 }: BannerProps): ReactElement {
   const colors = useThemeColors();
   return (
@@ -41,14 +59,10 @@ export function Banner({
       </View>
       {message !== undefined && <Text>{message}</Text>}
       {action && (
-        <Touchable
-          onPress={action.onPress}
-          className="-mb-2.5 -mt-1 min-h-11 min-w-11 justify-center self-start"
-        >
-          <Text variant="bodyStrong" color={`${tone}-text`} className="underline">
-            {action.label}
-          </Text>
-        </Touchable>
+        <View className="-mb-2.5 -mt-1 flex-row flex-wrap gap-x-5">
+          <ActionLink {...action} tone={tone} />
+          {secondaryAction && <ActionLink {...secondaryAction} tone={tone} />}
+        </View>
       )}
     </View>
   );

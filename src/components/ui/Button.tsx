@@ -21,7 +21,8 @@ const VARIANT_STYLES = {
 
 const DISABLED_STYLE = { fillClass: 'bg-neutral-soft', color: 'secondary' } as const;
 
-const SIZE_CLASSES = { large: 'min-h-14', medium: 'min-h-11' };
+// `narrow` has the height of `large`, and fits three in a row.
+const SIZE_CLASSES = { large: 'min-h-14 px-3', narrow: 'min-h-14 px-1', medium: 'min-h-11 px-3' };
 
 export interface ButtonProps {
   label: string;
@@ -62,7 +63,7 @@ export function Button({
         accessibilityHint={disabledHint}
         disabled={isInactive || isLoading}
         onPress={onPress}
-        className={`grow flex-row items-center justify-center gap-2 rounded-button px-3 py-1.5 ${SIZE_CLASSES[size]} ${fillClass}`}
+        className={`grow flex-row items-center justify-center gap-2 rounded-button py-1.5 ${SIZE_CLASSES[size]} ${fillClass}`}
         style={variant === 'primary' && !isInactive ? SHADOWS.primary : undefined}
       >
         {isLoading ? (

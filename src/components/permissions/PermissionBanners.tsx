@@ -1,0 +1,49 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { useCurrentTrip } from '@/hooks/useCurrentTrip';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useServices } from '@/hooks/useServices';
+
+/** Warns that reminders will not show, or may be late. */
+export function PermissionBanners(): ReactElement | null {
+  const { adapters, permissions } = useServices();
+  const { status, canScheduleExactAlarms } = usePermissions().notifications;
+  const isInProgress = useCurrentTrip()?.isInProgress;
+
+  if (status === 'denied' || (status === 'undetermined' && isInProgress)) {
+    return (
+      <Banner
+        tone="warning"
+        icon={BellOff}
+        title="Reminders will not show"
+        message="Notifications are off. Your contacts are still alerted if you’re late."
+        action={
+          status === 'denied'
+            ? { label: 'Open Settings', onPress: () => void adapters.system.openSettings() }
+            : {
+                label: 'Allow notifications',
+                onPress: () => void permissions.requestNotifications(),
+              }
+        }
+      />
+    );
+  }
+  if (status === 'granted' && !canScheduleExactAlarms) {
+    return (
+      <Banner
+        tone="warning"
+        icon={AlarmClock}
+        title="Reminders may be late"
+        message="Allow alarms and reminders for Bydusk to get them on time."
+        action={{
+          label: 'Allow alarms',
+          onPress: () => void adapters.notifier.openExactAlarmSettings(),
+        }}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { LocationBanner } from '@/components/permissions/LocationBanner';
+import { PermissionBanners } from '@/components/permissions/PermissionBanners';
+import { Divider } from '@/components/ui/Card';
+import { ScreenFooter } from '@/components/ui/Screen';
+import { useServices } from '@/hooks/useServices';
+import { useTracking } from '@/hooks/useTracking';
+import type { CurrentTrip } from '@/types/trip';
+
+import { AlertPill } from './AlertPill';
+import { Countdown } from './Countdown';
+import { MapPanel } from './MapPanel';
+import { TripActions } from './TripActions';
+import { TripBanners } from './TripBanners';
+import { TripDialogs } from './TripDialogs';
+import { TripDetailRows, TripStatusRows } from './TripRows';
+
+export function ActiveTrip({ trip }: { trip: CurrentTrip }): ReactElement {
+  const { currentTrip } = useServices();
+  const { track, lastRecordedPosition, lastSentPosition } = useTracking();
+  const lastPosition = lastRecordedPosition ?? lastSentPosition;
+
+  const refreshTrip = async (): Promise<void> => {
+    // retryNow would send a deferred start, and a pull is no answer to "Are you back?".
+    if (trip.startDeferredUntilMs === null) await currentTrip.retryNow();
+  };
+
+  return (
+    <View className="flex-1 bg-surface">
+      <MapPanel
+        map={{ startPoint: trip.details.start_point, track, lastPosition }}
+        headerTrailing={<AlertPill trip={trip} />}
+        onRefresh={refreshTrip}
+        overview={
+          <>
+            <TripBanners trip={trip} />
+            <Countdown trip={trip} hasTitle />
+            <LocationBanner />
+            {trip.isInProgress && <PermissionBanners />}
+            <View className="gap-1">
+              <Divider />
+              <TripStatusRows trip={trip} />
+            </View>
+          </>
+        }
+      >
+        <TripDetailRows trip={trip} />
+      </MapPanel>
+      <ScreenFooter>
+        <TripActions trip={trip} />
+      </ScreenFooter>
+      <TripDialogs trip={trip} />
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useServices } from '@/hooks/useServices';
+
+export function CancelTripSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { currentTrip } = useServices();
+  return (
+    <ConfirmSheet
+      isDestructive
+      title="Cancel this trip?"
+      message="The alert is turned off, and no one is told."
+      confirmLabel="Cancel trip"
+      cancelLabel="Keep it running"
+      onClose={onClose}
+      onConfirm={() => {
+        onClose();
+        void currentTrip.cancelTrip();
+      }}
+    />
+  );
+}

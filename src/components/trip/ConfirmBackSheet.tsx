@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { SlideToConfirm } from '@/components/ui/SlideToConfirm';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/hooks/useServices';
+import type { CurrentTrip } from '@/types/trip';
+
+interface ConfirmBackSheetProps {
+  trip: CurrentTrip;
+  onClose: () => void;
+}
+
+export function ConfirmBackSheet({ trip, onClose }: ConfirmBackSheetProps): ReactElement {
+  const { currentTrip } = useServices();
+  const mayHaveAlerted = trip.details.was_overdue || trip.phase === 'overdue';
+
+  const confirmBack = (): void => {
+    onClose();
+    void currentTrip.endTrip();
+  };
+
+  return (
+    <Sheet
+      title="Back safe?"
+      isTitleCentered
+      onClose={onClose}
+      footer={
+        <>
+          <SlideToConfirm accessibilityLabel="Confirm I’m back" onConfirm={confirmBack} />
+          <Button label="Not yet" variant="ghost" onPress={onClose} />
+        </>
+      }
+    >
+      <Text color="secondary" className="text-center">
+        {mayHaveAlerted
+          ? 'This ends your trip and stops your location. Anyone who was alerted hears that you’re back.'
+          : 'This ends your trip, stops your location and turns off the alert.'}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,28 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { useServices } from '@/hooks/useServices';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+/** A rejected command and full storage, either of which can outlast the trip. */
+export function SyncErrorBanners(): ReactElement {
+  const { currentTrip } = useServices();
+  const { rejection, storageWarning } = useSyncStatus();
+  return (
+    <>
+      {rejection && (
+        <Banner
+          tone="danger"
+          icon={CircleAlert}
+          title={rejection.title}
+          message={rejection.message}
+          action={{ label: 'Got it', onPress: () => void currentTrip.dismissRejection() }}
+        />
+      )}
+      {storageWarning !== null && (
+        <Banner tone="danger" title="Bydusk can’t save to this phone" message={storageWarning} />
+      )}
+    </>
+  );
+}

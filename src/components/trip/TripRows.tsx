@@ -1,0 +1,108 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Flag from 'lucide-react-native/icons/flag';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ScreenOffRecordingRow } from '@/components/permissions/ScreenOffRecordingRow';
+import { Button } from '@/components/ui/Button';
+import { IconCircle } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Timeline } from '@/components/ui/Timeline';
+import { SECOND_MS } from '@/constants/time';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useTracking } from '@/hooks/useTracking';
+import type { CurrentTrip } from '@/types/trip';
+import { formatCoordinates, formatTimeWithDay } from '@/utils/format';
+import {
+  canCancelTrip,
+  describeChannels,
+  describeLastPosition,
+  joinContactNames,
+} from '@/utils/tripDisplay';
+
+import { openTripDialog } from './TripDialogs';
+
+const AGE_INTERVAL_MS = 30 * SECOND_MS;
+
+function PositionRow(): ReactElement {
+  const { lastSentPosition, unsentCount } = useTracking();
+  const nowMs = useCurrentTime(AGE_INTERVAL_MS);
+  const { title, message } = describeLastPosition(lastSentPosition, unsentCount, nowMs);
+  return <Row leading={<IconCircle icon={MapPin} />} title={title} subtitle={message} />;
+}
+
+/** The rows that are visible without scrolling. */
+export function TripStatusRows({ trip }: { trip: CurrentTrip }): ReactElement {
+  const { location } = usePermissions();
+  const { contacts } = trip.details;
+  return (
+    <View>
+      <PositionRow />
+      {trip.isInProgress && !trip.hasNoContacts && (
+        <Row
+          leading={<IconCircle icon={Users} />}
+          title={joinContactNames(contacts)}
+          subtitle={contacts
+            .map((contact) => `${contact.contact_name} by ${describeChannels(contact)}`)
+            .join(' · ')}
+          maxLineCount={1}
+          onPress={() => openTripDialog('contacts')}
+        />
+      )}
+      {trip.isInProgress && location.status === 'granted' && <ScreenOffRecordingRow />}
+    </View>
+  );
+}
+
+/** The rows that scrolling reveals. */
+export function TripDetailRows({ trip }: { trip: CurrentTrip }): ReactElement {
+  const { pendingPhotoUri } = useSyncStatus();
+  const { lastRecordedPosition, lastSentPosition } = useTracking();
+  const lastPosition = lastRecordedPosition ?? lastSentPosition;
+  const { start_point: startPoint, has_photo: hasPhoto, events } = trip.details;
+
+  return (
+    <View className="gap-3">
+      <View>
+        <Row
+          leading={<IconCircle icon={Flag} />}
+          title={startPoint.label}
+          subtitle={`Start point · ${formatCoordinates(startPoint)}`}
+        />
+        {lastPosition && (
+          <Row
+            leading={<IconCircle icon={LocateFixed} />}
+            title={formatCoordinates(lastPosition)}
+            subtitle={`Where you were at ${formatTimeWithDay(lastPosition.recorded_at)}`}
+          />
+        )}
+        {(hasPhoto || pendingPhotoUri !== null) && (
+          <Row
+            leading={<IconCircle icon={Camera} />}
+            title="Departure photo"
+            subtitle={hasPhoto ? 'Saved with your trip' : 'Not sent yet'}
+          />
+        )}
+      </View>
+      {events.length > 0 && (
+        <Section title="So far">
+          <Timeline events={events} formatEventTime={({ at }) => formatTimeWithDay(at)} />
+        </Section>
+      )}
+      {canCancelTrip(trip) && (
+        <Button
+          label="I didn’t go: cancel this trip"
+          variant="subdued"
+          size="medium"
+          onPress={() => openTripDialog('cancel')}
+        />
+      )}
+    </View>
+  );
+}

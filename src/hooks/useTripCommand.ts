@@ -1,0 +1,43 @@
+import { useCallback, useState } from 'react';
+
+import { showToast } from '@/stores/toastStore';
+import type { CommandOutcome } from '@/types/trip';
+import { playSuccessHaptic, playWarningHaptic } from '@/utils/haptics';
+import { describeConfirmedChange } from '@/utils/tripDisplay';
+
+import { useServices } from './useServices';
+
+interface TripCommandRunner {
+  isPending: boolean;
+  runCommand: (sendCommand: () => Promise<CommandOutcome>) => Promise<void>;
+}
+
+/** Runs an extend or a check-in, and reports its outcome in a toast. */
+export function useTripCommand(kind: 'extend' | 'checkin'): TripCommandRunner {
+  const { currentTrip } = useServices();
+  const [isPending, setIsPending] = useState(false);
+
+  const runCommand = useCallback(
+    async (sendCommand: () => Promise<CommandOutcome>) => {
+      const previousDeadlineAtMs = currentTrip.getCurrentTrip()?.deadlineAtMs;
+      setIsPending(true);
+      const outcome = await sendCommand();
+      setIsPending(false);
+
+      const trip = currentTrip.getCurrentTrip();
+      if (outcome.status === 'rejected') {
+        playWarningHaptic();
+        showToast(outcome.message, 'danger');
+      } else if (outcome.status === 'queued') {
+        playWarningHaptic();
+        showToast('Not confirmed yet. We’ll keep trying.', 'primary');
+      } else if (trip?.isInProgress) {
+        playSuccessHaptic();
+        showToast(describeConfirmedChange(kind, trip, previousDeadlineAtMs));
+      }
+    },
+    [currentTrip, kind],
+  );
+
+  return { isPending, runCommand };
+}
