@@ -1,24 +1,21 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ErrorCard } from '@/components/ui/ErrorCard';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { getErrorMessage } from '@/services/apiError';
 
-interface QueryContentProps<Data> {
+interface QueryFallbackProps<Data> {
   query: { data: Data | undefined; error: Error | null; refetch: () => Promise<unknown> };
   errorTitle: string;
   skeletonRowCount?: number;
-  children: (data: Data) => ReactNode;
 }
 
-/** Renders a query's data, cached or fresh. Without data, renders its error or a skeleton. */
-export function QueryContent<Data>({
+/** The error or the skeleton of a query without data. */
+export function QueryFallback({
   query,
   errorTitle,
   skeletonRowCount,
-  children,
-}: QueryContentProps<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
+}: QueryFallbackProps<unknown>): ReactElement {
   if (query.error === null) return <SkeletonRows rowCount={skeletonRowCount} />;
   return (
     <ErrorCard
@@ -27,4 +24,13 @@ export function QueryContent<Data>({
       onRetry={() => void query.refetch()}
     />
   );
+}
+
+/** Renders a query's data, cached or fresh, or else its QueryFallback. */
+export function QueryContent<Data>({
+  children,
+  ...props
+}: QueryFallbackProps<Data> & { children: (data: Data) => ReactNode }): ReactNode {
+  const { data } = props.query;
+  return data === undefined ? <QueryFallback {...props} /> : children(data);
 }

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import Footprints from 'lucide-react-native/icons/footprints';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useCurrentTrip } from '@/hooks/useCurrentTrip';
+
+export function NoTrips(): ReactElement {
+  const action = useCurrentTrip()?.isInProgress
+    ? { label: 'Open your trip', onPress: () => router.navigate('/trip/active') }
+    : { label: 'Start a trip', onPress: () => router.navigate('/trip/new') };
+  return (
+    <EmptyState
+      icon={Footprints}
+      title="No trips yet."
+      message="Each trip shows here once you’re back."
+      action={action}
+    />
+  );
+}

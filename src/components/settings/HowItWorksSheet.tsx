@@ -1,0 +1,63 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Footprints from 'lucide-react-native/icons/footprints';
+import MailX from 'lucide-react-native/icons/mail-x';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import Signal from 'lucide-react-native/icons/signal';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { IconList, type IconListItem } from '@/components/ui/IconList';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+
+const STEPS: IconListItem[] = [
+  {
+    icon: Footprints,
+    title: 'Say when you’ll be back',
+    description: 'Pick a start point, a return time and who should hear.',
+  },
+  {
+    icon: BellRing,
+    title: 'If you’re not, we alert them',
+    description: 'The alert goes out when your grace period ends, even with your phone off.',
+  },
+];
+
+const LIMITS: IconListItem[] = [
+  {
+    icon: PhoneOff,
+    title: 'Bydusk never calls anyone',
+    description: 'It isn’t an emergency service. Your contacts decide whether to call for help.',
+  },
+  {
+    icon: MailX,
+    title: 'Notices can fail',
+    description: 'They can also land in spam or go unread. Pick more than one contact.',
+  },
+  {
+    icon: MapPinOff,
+    title: 'Positions can be hours old',
+    description: 'They’re sent only during a trip, and only where you have signal.',
+  },
+  {
+    icon: Signal,
+    title: 'Changes need signal',
+    description: 'Starting, extending and “I’m back” count once the app says they’re confirmed.',
+  },
+];
+
+export function HowItWorksSheet({ onClose }: { onClose: () => void }): ReactElement {
+  return (
+    <Sheet
+      title="How it works"
+      onClose={onClose}
+      footer={<Button label="Got it" variant="tinted" onPress={onClose} />}
+    >
+      <IconList items={STEPS} />
+      <Section title="Know the limits">
+        <IconList items={LIMITS} tone="warning" />
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,9 @@
+import { router } from 'expo-router';
+
+export function openStatus(statusToken: string): void {
+  router.navigate(`/status/${statusToken}`);
+}
+
+export function openInvite(inviteToken: string): void {
+  router.navigate(`/invites/${inviteToken}`);
+}
