@@ -1,12 +1,16 @@
-import { test as baseTest } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
 import { createApi, type Api } from './api';
 import { startInbox, type Inbox } from './inbox';
+import { createPhone, type Phone } from './phone';
 import { startServer } from './server';
 
-export { expect } from '@playwright/test';
+export { expect };
 
-export const test = baseTest.extend<{ api: Api }, { inbox: Inbox; serverUrl: string }>({
+export const test = baseTest.extend<
+  { api: Api; phone: Phone },
+  { inbox: Inbox; serverUrl: string }
+>({
   inbox: [
     async ({}, provide) => {
       const inbox = await startInbox();
@@ -24,4 +28,10 @@ export const test = baseTest.extend<{ api: Api }, { inbox: Inbox; serverUrl: str
     { scope: 'worker', timeout: 120_000 },
   ],
   api: ({ serverUrl, inbox }, provide) => provide(createApi(serverUrl, inbox)),
+  phone: async ({ page, serverUrl }, provide) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await provide(await createPhone(page, serverUrl));
+    expect(uncaughtErrors).toEqual([]);
+  },
 });
