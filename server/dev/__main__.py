@@ -4,6 +4,7 @@ import argparse
 import signal
 from contextlib import ExitStack
 
+import email_validator
 import psycopg
 import structlog
 import uvicorn
@@ -43,6 +44,8 @@ def prepare_database(database_url: str) -> None:
 
 def run_server(settings: DevSettings) -> None:
     configure_logging(structlog.dev.ConsoleRenderer(colors=False))
+    # Allows addresses under the reserved .test domain.
+    email_validator.TEST_ENVIRONMENT = True
     address = ListenSettings()
     uvicorn.run(create_dev_app(settings), host=address.host, port=address.port, log_config=None)
 

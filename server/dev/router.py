@@ -7,13 +7,21 @@ from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from bydusk.auth.schemas import CreateSessionRequest
-from bydusk.changes import publish_trip_changes
+from bydusk.changes import publish_contact_link_change, publish_trip_changes
 from bydusk.clock import get_current_time
 from bydusk.deadlines.jobs import DeadlineJobs
 from bydusk.dependencies import DatabaseSession
-from bydusk.errors import ConflictError
+from bydusk.errors import ConflictError, NotFoundError
 from bydusk.fields import EmailAddress, Name
-from bydusk.models import Trip, TripEvent, TripState
+from bydusk.models import (
+    INVITE_LIFETIME,
+    ContactLink,
+    Delivery,
+    DeliveryStatus,
+    Trip,
+    TripEvent,
+    TripState,
+)
 from bydusk.trips.locks import lock_trip
 from bydusk.trips.schedule import set_return_time
 from dev.fake_identity_provider import FakeIdentityProvider
@@ -28,6 +36,13 @@ class IdentityTokenRequest(BaseModel):
 
 class TripDueRequest(BaseModel):
     delay_seconds: float = Field(10, ge=-86_400, le=86_400)
+
+
+def get_contact_link(session: Session, link_id: UUID) -> ContactLink:
+    link = session.get(ContactLink, link_id)
+    if link is None:
+        raise NotFoundError
+    return link
 
 
 def shift_trip_times(session: Session, trip: Trip, offset: timedelta) -> None:
@@ -74,5 +89,24 @@ def create_dev_router(
         delay = timedelta(seconds=(body or TripDueRequest()).delay_seconds)
         shift_trip_times(session, trip, get_current_time() + delay - trip.deadline_at)
         background_tasks.add_task(deadline_jobs.replace_job, trip.id, trip.deadline_at)
+
+    @router.post("/contacts/{contact_id}/expire-invite", status_code=204)
+    def expire_invite(session: DatabaseSession, contact_id: UUID) -> None:
+        link = get_contact_link(session, contact_id)
+        link.invited_at -= INVITE_LIFETIME
+        publish_contact_link_change(session, link)
+
+    @router.post("/contacts/{contact_id}/fail-deliveries", status_code=204)
+    def fail_deliveries(session: DatabaseSession, contact_id: UUID) -> None:
+        """Mark every delivery to this contact as failed, without the wait for its retries."""
+        link = get_contact_link(session, contact_id)
+        trip_ids = session.scalars(
+            update(Delivery)
+            .where(Delivery.contact_link_id == link.id)
+            .values(status=DeliveryStatus.FAILED, sent_at=None)
+            .returning(Delivery.trip_id)
+        )
+        publish_trip_changes(session, filter(None, trip_ids))
+        publish_contact_link_change(session, link)
 
     return router
