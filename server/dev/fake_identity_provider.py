@@ -34,7 +34,8 @@ class IdentityTokenSigner:
     def sign_identity_token(self, raw_nonce: str, /, **claims: object) -> str:
         now = get_current_time()
         payload = {"iat": now, "exp": now + TOKEN_LIFETIME, "nonce": hash_nonce(raw_nonce)} | claims
-        return jwt.encode(payload, self._private_key, "RS256", headers={"kid": self.key_id})
+        signing_key = jwt.Key.load(self._private_key, "RS256")
+        return jwt.encode(payload, signing_key, "RS256", headers={"kid": self.key_id})
 
     def serve_key_set(self, _request: httpx.Request) -> httpx.Response:
         key = RSAAlgorithm.to_jwk(self._private_key.public_key(), as_dict=True)

@@ -1,1 +1,7 @@
-pytest_plugins = ["tests.fixtures.app", "tests.fixtures.database", "tests.fixtures.delivery"]
+pytest_plugins = [
+    "tests.fixtures.app",
+    "tests.fixtures.database",
+    "tests.fixtures.delivery",
+    "tests.fixtures.trip_scenario",
+    "tests.fixtures.users",
+]

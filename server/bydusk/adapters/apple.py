@@ -25,6 +25,7 @@ class AppleIdentityProvider(IdentityTokenVerifier):
     ) -> None:
         super().__init__(http_client, KEYS_URL, [ISSUER], settings.client_id)
         self._settings = settings
+        self._signing_key = jwt.Key.load(settings.private_key.get_secret_value(), "ES256")
         self._redirect_uri = public_url + CALLBACK_PATH
 
     async def obtain_refresh_token(
@@ -70,7 +71,7 @@ class AppleIdentityProvider(IdentityTokenVerifier):
                 "iat": now,
                 "exp": now + CLIENT_SECRET_LIFETIME,
             },
-            self._settings.private_key.get_secret_value(),
+            self._signing_key,
             algorithm="ES256",
             headers={"kid": self._settings.key_id},
         )
