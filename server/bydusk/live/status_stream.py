@@ -1,5 +1,6 @@
 from fastapi import WebSocket
 
+from bydusk.changes import TRIP_CHANNEL
 from bydusk.live.sockets import CloseCode, run_until_disconnect
 from bydusk.live.status_loader import MessageKey, MessageRenderer, StatusLoader
 from bydusk.live.subscriptions import SubscriptionRegistry
@@ -11,7 +12,7 @@ async def send_status_messages(websocket: WebSocket, key: MessageKey) -> CloseCo
     trip_id = await loader.find_trip_id(key.status_token)
     if trip_id is not None:
         # The subscription precedes the first load, so that no change falls between the two.
-        with registry.open_subscription(trip_id) as subscription:
+        with registry.open_subscription([TRIP_CHANNEL], trip_id) as subscription:
             while message := await loader.load_message(trip_id, key):
                 await websocket.send_text(message)
                 await subscription.wait_for_changes()

@@ -2,11 +2,9 @@
 
 import asyncio
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager, suppress
 from uuid import UUID
-
-from bydusk.changes import CHANNELS
 
 # The longest interval between two access checks, and between two status messages.
 REFRESH_INTERVAL_SECONDS = 60
@@ -19,8 +17,8 @@ class Subscription:
         self._changed_channels: set[str] = set()
         self._change_event = asyncio.Event()
 
-    def mark_changed(self, *channels: str) -> None:
-        self._changed_channels.update(channels)
+    def mark_changed(self, channel: str) -> None:
+        self._changed_channels.add(channel)
         self._change_event.set()
 
     async def wait_for_changes(self) -> set[str]:
@@ -34,27 +32,28 @@ class Subscription:
 
 
 class SubscriptionRegistry:
-    """Subscriptions keyed by notification payload: a trip id or a user id."""
-
     def __init__(self) -> None:
-        self._subscriptions: defaultdict[str, set[Subscription]] = defaultdict(set)
+        # Keyed by channel and notification payload.
+        self._subscriptions: defaultdict[tuple[str, str], set[Subscription]] = defaultdict(set)
 
     @contextmanager
-    def open_subscription(self, entity_id: UUID) -> Iterator[Subscription]:
-        payload, subscription = str(entity_id), Subscription()
-        self._subscriptions[payload].add(subscription)
+    def open_subscription(self, channels: Iterable[str], entity_id: UUID) -> Iterator[Subscription]:
+        subscription = Subscription()
+        keys = [(channel, str(entity_id)) for channel in channels]
+        for key in keys:
+            self._subscriptions[key].add(subscription)
         try:
             yield subscription
         finally:
-            self._subscriptions[payload].remove(subscription)
-            if not self._subscriptions[payload]:
-                del self._subscriptions[payload]
+            for key in keys:
+                self._subscriptions[key].remove(subscription)
+                if not self._subscriptions[key]:
+                    del self._subscriptions[key]
 
     def dispatch_notification(self, channel: str, payload: str) -> None:
-        for subscription in self._subscriptions.get(payload, ()):
+        for subscription in self._subscriptions.get((channel, payload), ()):
             subscription.mark_changed(channel)
 
     def mark_all_changed(self) -> None:
-        for subscriptions in self._subscriptions.values():
-            for subscription in subscriptions:
-                subscription.mark_changed(*CHANNELS)
+        for channel, payload in self._subscriptions:
+            self.dispatch_notification(channel, payload)

@@ -42,7 +42,7 @@ async def send_topic_messages(websocket: WebSocket, session_token: str) -> Close
     user_id = await run_in_threadpool(find_user_id, session_factory, session_token)
     if user_id is None:
         return CloseCode.UNAUTHENTICATED
-    with registry.open_subscription(user_id) as subscription:
+    with registry.open_subscription(TOPICS_BY_CHANNEL, user_id) as subscription:
         await websocket.send_json({"topic": "ready"})
         while True:
             changed_channels = await subscription.wait_for_changes()

@@ -14,7 +14,7 @@ PLOT_WIDTH = 360
 PLOT_HEIGHT = 190
 # Keeps the markers clear of the edges, the scale bar and the north arrow.
 HORIZONTAL_PADDING = 50
-VERTICAL_PADDING = 40
+VERTICAL_PADDING = 34
 MIN_EXTENT_M = 400
 MAX_SCALE_BAR_LENGTH = 90
 

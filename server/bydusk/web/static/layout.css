@@ -24,6 +24,7 @@ body {
   font-size: 1.0625rem;
   line-height: 1.42;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
   -webkit-text-size-adjust: 100%;
 }
 
@@ -160,6 +161,7 @@ ul {
 .icon-rows {
   display: grid;
   gap: 14px;
+  margin: 2px 0 4px;
 }
 
 .icon-row {
@@ -217,6 +219,7 @@ ul {
   color: var(--text-secondary);
   font-size: 0.875rem;
   text-align: center;
+  text-wrap: balance;
 }
 
 @media screen and (min-width: 600px) {

@@ -12,7 +12,16 @@
     --page-width: none;
     --card-padding: 0px;
 
-    font-size: 11px;
+    font-size: 13px;
+    text-rendering: geometricprecision;
+  }
+
+  :root:has([data-print-size='medium']) {
+    font-size: 10.5px;
+  }
+
+  :root:has([data-print-size='small']) {
+    font-size: 8.5px;
   }
 
   .connection,
@@ -21,9 +30,10 @@
   .button-row,
   .icon-button,
   .text-link,
-  .timeline li:nth-child(n + 6),
+  .timeline li:nth-child(n + 5),
   dialog[open],
   #steps,
+  #latest-note,
   #positions,
   #contacts,
   #plan {
@@ -52,6 +62,7 @@
 
   .brand,
   .hero-summary {
+    max-width: none;
     margin: 4px 0;
   }
 
@@ -62,7 +73,7 @@
 
   .page:has(.plot) {
     display: grid;
-    grid-template: auto auto 1fr / 5fr 3fr;
+    grid-template: auto auto 1fr / 2fr 1fr;
     gap: 0 20px;
   }
 

@@ -105,6 +105,9 @@
 
 .timeline blockquote {
   margin-top: 6px;
+}
+
+blockquote {
   padding: 10px 12px;
   border-radius: 10px;
   background: var(--surface-muted);

@@ -1,7 +1,10 @@
 {% from "components.html" import card_region, hero, icon, sheet_link with context %}
-{% from "trip_components.html" import contact_list, copy_button, fact_list, timeline %}
+{% from "trip_components.html" import contact_list, copy_button, fact_list, text_lines, timeline %}
 {% set now = status.generated_at %}
 {% set is_overdue = status.severity == "danger" %}
+{# During a trip the event log is far down the page, so its newest note is repeated at the top. #}
+{% set latest_event = status.events[-1] if status.events and not status.ended_at else none %}
+{% set fact_length = status.dispatcher_facts | map(attribute="value") | map("length") | sum %}
 
 {% macro position_summary(title, position) %}
 <div class="position">
@@ -38,6 +41,11 @@
 {% endif %}
 {% endcall %}
 
+{% call card_region("latest-note", latest_event and latest_event.note) %}
+<h2>Note from <bdi>{{ latest_event.actor }}</bdi></h2>
+<blockquote>{{ text_lines(latest_event.note) }}</blockquote>
+{% endcall %}
+
 <section class="card location">
 {% include "status/map.html" %}
 <div id="positions" data-region{{ "" if plot else " hidden" }}>
@@ -58,9 +66,9 @@
 
 <div class="stack dispatcher-column">
 {% call card_region("dispatcher", status.dispatcher_facts) %}
-<div>
+<div data-print-size="{{ 'large' if fact_length < 650 else 'medium' if fact_length < 1200 else 'small' }}">
 <h2>Read this to the dispatcher</h2>
-<p class="secondary">{{ "When you call emergency services, start with: “I’m reporting an overdue person who went out alone.”" if is_overdue else "Only if you ever need to call emergency services." }}</p>
+<p class="secondary">{{ "Call emergency services where the trip is. Start with: “I’m reporting an overdue person who went out alone.”" if is_overdue else "Only if you ever need to call emergency services." }}</p>
 </div>
 {{ fact_list(status.dispatcher_facts, now) }}
 <div class="prompts">

@@ -26,7 +26,7 @@
   </div>
 </aside>
 <aside class="freshness" aria-label="Updates">
-  <p class="connection-live">Live</p>
+  <p class="connection-live">Page is live</p>
   <a class="no-script-only" href="{{ page.path }}">Refresh</a>
 </aside>
 {% include "status/content.html" %}
