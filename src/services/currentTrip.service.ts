@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/constants/time';
-import { MAX_RETURN_OFFSET_MS, QUICK_EXTENSION_MINUTES } from '@/constants/tripRules';
+import { MAX_TRIP_LEAD_MS, QUICK_EXTENSION_MINUTES } from '@/constants/trip';
 import type { CommandOutcome, CurrentTrip, TripPlan } from '@/types/trip';
 
 import type { ServiceContext } from './context';
@@ -81,7 +81,7 @@ export function createCurrentTripService(
     const trip = getCurrentTrip();
     if (!trip?.isInProgress) return NO_TRIP_REJECTION;
     // An unsent start is sent with this time, so an invalid one would get the whole trip rejected.
-    if (returnAtMs > Date.now() + MAX_RETURN_OFFSET_MS) {
+    if (returnAtMs > Date.now() + MAX_TRIP_LEAD_MS) {
       return buildRejection('Pick a return time within the next 7 days.');
     }
     if (returnAtMs <= Math.max(Date.now(), trip.requestedReturnAtMs)) {

@@ -1,7 +1,7 @@
 import type { NotificationEvent } from '@/adapters/notifier';
 import { CONFIRM_BACK_PATH } from '@/constants/paths';
 import { SECOND_MS } from '@/constants/time';
-import { QUICK_EXTENSION_MINUTES } from '@/constants/tripRules';
+import { QUICK_EXTENSION_MINUTES } from '@/constants/trip';
 import { formatTimeWithDay } from '@/utils/format';
 import { type Message, REJECTION_TITLES, UNSENT_TITLES } from '@/utils/tripMessages';
 

@@ -1,6 +1,6 @@
 import { ACTIVE_TRIP_PATH } from '@/constants/paths';
 import { MINUTE_MS } from '@/constants/time';
-import { CONFIRMATION_TIMEOUT_MS } from '@/constants/tripRules';
+import { CONFIRMATION_TIMEOUT_MS } from '@/constants/trip';
 import type { CommandOutcome, CommandPayload } from '@/types/trip';
 import { createSerialTask } from '@/utils/serialTask';
 import { createTimer, getBackoffMs } from '@/utils/timer';

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/constants/time';
-import { CONFIRMATION_TIMEOUT_MS, NEARLY_DUE_MS } from '@/constants/tripRules';
+import { CONFIRMATION_TIMEOUT_MS, NEARLY_DUE_MS } from '@/constants/trip';
 import type { TripResponse, TripSummary } from '@/types/api.generated';
 import type { CurrentTrip, StartCommand, TripPhase, TripRecord } from '@/types/trip';
 
@@ -65,7 +65,9 @@ export function deriveCurrentTrip(input: DerivationInput, nowMs: number): Curren
 
   const commands = input.commands.filter((command) => command.tripId === details.id);
   const end = commands.find(isEndCommand);
-  const mainCommand = end ?? start ?? commands.at(-1);
+  // No command can change a trip that the owner has ended, so none is worth a warning.
+  const isClosed = details.state === 'ended' || details.state === 'cancelled';
+  const mainCommand = isClosed ? undefined : (end ?? start ?? commands.at(-1));
   const graceMs = details.grace_min * MINUTE_MS;
   const requestedReturnAtMs = getRequestedReturnAtMs(details.return_at, commands);
   const returnAtMs = start ? requestedReturnAtMs : Date.parse(details.return_at);

@@ -1,6 +1,6 @@
 import { ACTIVE_TRIP_PATH } from '@/constants/paths';
 import { MINUTE_MS } from '@/constants/time';
-import { NEARLY_DUE_MS } from '@/constants/tripRules';
+import { NEARLY_DUE_MS } from '@/constants/trip';
 import type { Reminder } from '@/types/notification';
 import type { CurrentTrip } from '@/types/trip';
 

@@ -1,4 +1,4 @@
-import { CHECK_IN_EXTENSION_MS } from '@/constants/tripRules';
+import { CHECK_IN_EXTENSION_MS } from '@/constants/trip';
 import type { CreateTripRequest } from '@/types/api.generated';
 import type { EndCommand, StartCommand, TripCommand } from '@/types/trip';
 

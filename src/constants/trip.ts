@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from './time';
 
-export const MIN_RETURN_OFFSET_MS = 15 * MINUTE_MS;
-export const MAX_RETURN_OFFSET_MS = 7 * DAY_MS;
+export const MIN_TRIP_LEAD_MS = 15 * MINUTE_MS;
+export const MAX_TRIP_LEAD_MS = 7 * DAY_MS;
 /** A check-in moves the return time to at least this long after it. */
 export const CHECK_IN_EXTENSION_MS = 15 * MINUTE_MS;
 export const QUICK_EXTENSION_MINUTES = 30;
