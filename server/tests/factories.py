@@ -16,6 +16,7 @@ from bydusk.models import (
     ProviderName,
     Trip,
     TripContact,
+    TripState,
     User,
     UserSession,
 )
@@ -64,7 +65,7 @@ def insert_contact_link(session, owner, contact_name="Sam", **overrides):
     )
 
 
-def insert_trip(session, owner, contact_links, return_at=None, grace_min=15, **overrides):
+def build_trip(owner, contact_links, return_at=None, grace_min=15, **overrides):
     return_at = return_at or get_current_time() + timedelta(hours=2)
     defaults = {
         "start_label": "Eagle Ridge trailhead",
@@ -76,9 +77,24 @@ def insert_trip(session, owner, contact_links, return_at=None, grace_min=15, **o
         "deadline_at": return_at + timedelta(minutes=grace_min),
         "contacts": [TripContact(contact_link=link) for link in contact_links],
     }
-    return insert_row(
-        session, Trip(owner=owner, return_at=return_at, grace_min=grace_min, **defaults | overrides)
-    )
+    return Trip(owner=owner, return_at=return_at, grace_min=grace_min, **defaults | overrides)
+
+
+def insert_trip(session, *arguments, **overrides):
+    return insert_row(session, build_trip(*arguments, **overrides))
+
+
+def insert_ended_trips(session, owner, contact_links, trip_count, trips_per_day=1):
+    """Insert trips that ended on past days. The trips of one day have equal times."""
+    now = get_current_time()
+    end_times = [now - timedelta(days=1 + index // trips_per_day) for index in range(trip_count)]
+    trips = [
+        build_trip(owner, contact_links, ended_at, state=TripState.ENDED, ended_at=ended_at)
+        for ended_at in end_times
+    ]
+    session.add_all(trips)
+    session.commit()
+    return trips
 
 
 def insert_position(session, trip, **overrides):

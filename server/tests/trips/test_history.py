@@ -1,26 +1,15 @@
-from datetime import timedelta
-
 import pytest
 
-from bydusk.clock import get_current_time
-from bydusk.models import TripState
 from bydusk.trips.history import PAGE_SIZE
-from tests.factories import insert_trip
+from tests.factories import insert_ended_trips
 from tests.trips.support import format_timestamp, get_error
 
 
 @pytest.fixture
 def insert_history(session, maya):
     def insert_history(trip_count):
-        """Return the trip ids, newest first. Groups of four trips have equal start times."""
-        trips = []
-        for index in range(trip_count):
-            ended_at = get_current_time() - timedelta(days=1 + index // 4)
-            trips.append(
-                insert_trip(
-                    session, maya.user, [], ended_at, state=TripState.ENDED, ended_at=ended_at
-                )
-            )
+        """Return the trip ids, newest first."""
+        trips = insert_ended_trips(session, maya.user, [], trip_count, trips_per_day=4)
         trips.sort(key=lambda trip: (trip.started_at, trip.id), reverse=True)
         return [str(trip.id) for trip in trips]
 
