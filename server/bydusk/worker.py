@@ -51,11 +51,11 @@ class Worker:
         self.trip_loop = PollingLoop(
             "trips", lambda: asyncio.to_thread(enqueue_due_notices, session_factory)
         )
-        self._loops = [self.trip_loop, *(item.polling_loop for item in self.dispatchers)]
+        self.loops = [self.trip_loop, *(item.polling_loop for item in self.dispatchers)]
 
     @property
     def last_iteration_at(self) -> datetime:
-        return min(loop.last_iteration_at for loop in self._loops)
+        return min(loop.last_iteration_at for loop in self.loops)
 
     @contextmanager
     def wake_on_enqueue(self, session_factory: SessionFactory) -> Iterator[None]:
@@ -75,11 +75,11 @@ class Worker:
 
     @asynccontextmanager
     async def run_loops(self) -> AsyncIterator[None]:
-        loop_tasks = [asyncio.create_task(loop.run()) for loop in self._loops]
+        loop_tasks = [asyncio.create_task(loop.run()) for loop in self.loops]
         try:
             yield
         finally:
-            for loop in self._loops:
+            for loop in self.loops:
                 loop.stop()
             await asyncio.gather(*loop_tasks)
             await asyncio.gather(

@@ -38,7 +38,7 @@ class ServerProcess:
             raise RuntimeError(f"server exited with status {self.process.returncode}")
         try:
             self.client.get("/health")
-        except httpx.ConnectError:
+        except httpx.TransportError:
             return False
         return True
 

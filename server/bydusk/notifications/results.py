@@ -11,6 +11,7 @@ from bydusk.changes import CONTACTS_CHANNEL, publish_changes, publish_trip_chang
 from bydusk.clock import get_current_time
 from bydusk.database import match_any
 from bydusk.models import ContactLink, Delivery, DeliveryStatus, NoticeKind
+from bydusk.notifications.closing import CLOSING_KINDS
 from bydusk.notifications.queries import ALERT_KINDS
 
 RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=5), timedelta(minutes=15))
@@ -80,10 +81,13 @@ def preserve_cancellation(new_status: DeliveryStatus) -> ColumnElement[str]:
 
 def purge_detached_deliveries(session: Session, deliveries: Sequence[Delivery]) -> None:
     """Delete the closing notices of deleted trips after their last attempt."""
-    if detached_ids := [delivery.id for delivery in deliveries if delivery.rendered_message]:
+    if closing_ids := [delivery.id for delivery in deliveries if delivery.kind in CLOSING_KINDS]:
         session.execute(
             delete(Delivery).where(
-                match_any(Delivery.id, detached_ids), Delivery.status != DeliveryStatus.QUEUED
+                match_any(Delivery.id, closing_ids),
+                # Read from the row, as a deletion can detach it during the send.
+                Delivery.rendered_message.is_not(None),
+                Delivery.status != DeliveryStatus.QUEUED,
             )
         )
 

@@ -52,6 +52,9 @@ class SmtpSink:
     def resume(self):
         self._controller.loop.call_soon_threadsafe(self._resume_event.set)
 
+    def require_login(self):
+        self._controller.SMTP_kwargs["auth_required"] = True
+
     def close_connections(self):
         for connection in self.connections:
             self._controller.loop.call_soon_threadsafe(connection.transport.close)

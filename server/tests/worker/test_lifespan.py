@@ -1,0 +1,52 @@
+from datetime import timedelta
+
+import pytest
+
+from bydusk import polling, worker
+from bydusk.clock import get_current_time
+from bydusk.models import DeliveryStatus
+from tests.bulk_factories import RECIPIENTS_PER_TRIP, insert_active_trips
+from tests.factories import insert_user
+from tests.processes import wait_until
+from tests.trips.support import TravellerClient
+from tests.worker.support import count_deliveries
+
+
+@pytest.fixture
+def client_without_polling(app, client, monkeypatch):
+    """A client whose worker has finished its first iteration and now runs only when woken."""
+    monkeypatch.setattr(polling, "POLL_INTERVAL_SECONDS", 3600)
+    with client:
+        started_at = get_current_time()
+        for loop in app.state.worker.loops:
+            client.portal.call(loop.wake)
+        wait_until(lambda: app.state.worker.last_iteration_at > started_at)
+        yield client
+
+
+def test_deadline_job_wakes_worker(app, session, client_without_polling, smtp_sink):
+    deadline_at = get_current_time() + timedelta(seconds=0.5)
+    [trip_id] = insert_active_trips(session, 1, deadline_at)
+
+    app.state.deadline_jobs.replace_job(trip_id, deadline_at)
+
+    assert wait_until(lambda: len(smtp_sink.messages) == RECIPIENTS_PER_TRIP)
+
+
+def test_delivery_enqueued_by_request_wakes_worker(session, client_without_polling, smtp_sink):
+    traveller = TravellerClient(client_without_polling, session, insert_user(session))
+
+    traveller.post("/contacts", {"contact_name": "Sam", "contact_email": "sam@example.com"})
+
+    assert wait_until(lambda: smtp_sink.get_messages("sam@example.com"))
+
+
+def test_shutdown_leaves_hanging_sends_queued(session, client, smtp_sink, monkeypatch):
+    monkeypatch.setattr(worker, "SHUTDOWN_TIMEOUT_SECONDS", 0.1)
+    smtp_sink.hang_after(0)
+    insert_active_trips(session, 1, get_current_time())
+
+    with client:
+        wait_until(lambda: len(smtp_sink.messages) == RECIPIENTS_PER_TRIP)
+
+    assert count_deliveries(session, DeliveryStatus.QUEUED, attempts=0) == RECIPIENTS_PER_TRIP
