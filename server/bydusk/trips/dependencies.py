@@ -1,12 +1,18 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Header
+from fastapi import Depends, Header, UploadFile
 
-from bydusk.auth.dependencies import CurrentUser
+from bydusk.auth.dependencies import CurrentUser, require_sign_in
 from bydusk.dependencies import DatabaseSession
 from bydusk.errors import NotFoundError
 from bydusk.models import Trip
+from bydusk.trips.photos import encode_photo
+
+# Bounds memory use, as a decoded image takes up to 200 MB, and keeps the request threads free.
+photo_executor = ThreadPoolExecutor(max_workers=2)
 
 
 def get_owned_trip(session: DatabaseSession, user: CurrentUser, trip_id: UUID) -> Trip:
@@ -16,5 +22,12 @@ def get_owned_trip(session: DatabaseSession, user: CurrentUser, trip_id: UUID) -
     return trip
 
 
+async def encode_uploaded_photo(
+    photo: UploadFile, _sign_in: Annotated[None, Depends(require_sign_in)]
+) -> bytes:
+    return await asyncio.wrap_future(photo_executor.submit(encode_photo, photo.file))
+
+
+EncodedPhoto = Annotated[bytes, Depends(encode_uploaded_photo)]
 OwnedTrip = Annotated[Trip, Depends(get_owned_trip)]
 IdempotencyKey = Annotated[str | None, Header(pattern=r"^[ -~]{1,200}$")]

@@ -1,5 +1,4 @@
 from io import BytesIO
-from threading import BoundedSemaphore
 from typing import BinaryIO
 from uuid import UUID
 
@@ -18,9 +17,6 @@ MAX_OUTPUT_SIZE = (1280, 1280)
 JPEG_QUALITY = 70
 INPUT_FORMATS = ("JPEG", "PNG", "WEBP")
 
-# Bounds memory use: a decoded image of MAX_PIXEL_COUNT pixels takes 200 MB.
-decoder_semaphore = BoundedSemaphore(2)
-
 
 def resize_photo(photo_file: BinaryIO) -> Image.Image:
     """Return an upright RGB image within MAX_OUTPUT_SIZE that has no metadata."""
@@ -36,8 +32,7 @@ def resize_photo(photo_file: BinaryIO) -> Image.Image:
 
 def encode_photo(photo_file: BinaryIO) -> bytes:
     try:
-        with decoder_semaphore:
-            photo = resize_photo(photo_file)
+        photo = resize_photo(photo_file)
     except Image.DecompressionBombError as error:
         raise PayloadTooLargeError(
             "photo_too_large", "That photo is too large. Use one of up to 50 megapixels."
@@ -52,9 +47,7 @@ def encode_photo(photo_file: BinaryIO) -> bytes:
     return output.getvalue()
 
 
-def store_photo(session: Session, trip: Trip, photo_file: BinaryIO) -> None:
-    # Encoding precedes the lock because the worker skips a locked trip.
-    jpeg_bytes = encode_photo(photo_file)
+def store_photo(session: Session, trip: Trip, jpeg_bytes: bytes) -> None:
     lock_trip(session, trip.id)
     session.merge(TripPhoto(trip_id=trip.id, jpeg_bytes=jpeg_bytes))
     publish_trip_changes(session, [trip.id])

@@ -2,8 +2,8 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, or_, select
-from sqlalchemy.dialects.postgresql import insert
+from pydantic_core import to_json
+from sqlalchemy import delete, select, text
 from sqlalchemy.orm import Session
 
 from bydusk.changes import publish_trip_changes
@@ -16,6 +16,26 @@ from bydusk.trips.transitions import can_reopen_trip
 
 MAX_POSITION_COUNT = 20_000
 MAX_TRACK_POINT_COUNT = 200
+
+# One JSON parameter avoids the per-row cost of executemany.
+INSERT_POSITIONS_STATEMENT = text("""
+    INSERT INTO positions (trip_id, received_at, recorded_at, lat, lon, accuracy_m, battery_level)
+    SELECT :trip_id, :received_at, recorded_at, lat, lon, accuracy_m, battery_level
+    FROM json_populate_recordset(NULL::positions, :reports)
+    ON CONFLICT DO NOTHING
+""")
+# Indexing into arrays needs one scan; row_number() would need a second one for the row count.
+TRACK_QUERY = text("""
+    WITH track AS (
+        SELECT array_agg(lat) AS lats, array_agg(lon) AS lons, count(*) - 1 AS last_index,
+            least(count(*), :max_count) - 1 AS last_sample
+        FROM (SELECT lat, lon FROM positions WHERE trip_id = :trip_id ORDER BY recorded_at) AS rows
+    )
+    SELECT lats[1 + index], lons[1 + index]
+    FROM track, generate_series(0, last_sample) AS sample,
+        LATERAL (SELECT sample * last_index / greatest(last_sample, 1) AS index) AS indexes
+    ORDER BY sample
+""")
 
 
 def get_max_recorded_at(trip: Trip) -> datetime:
@@ -32,15 +52,16 @@ def get_max_recorded_at(trip: Trip) -> datetime:
 def store_positions(session: Session, trip: Trip, reports: Sequence[PositionReport]) -> None:
     lock_trip(session, trip.id)
     max_recorded_at = get_max_recorded_at(trip)
-    rows = [
-        {"trip_id": trip.id, **report.model_dump()}
-        for report in reports
-        if report.recorded_at <= max_recorded_at
-    ]
-    if not rows:
+    valid_reports = [report for report in reports if report.recorded_at <= max_recorded_at]
+    if not valid_reports:
         return
     session.execute(
-        insert(Position).on_conflict_do_nothing().execution_options(render_nulls=True), rows
+        INSERT_POSITIONS_STATEMENT,
+        {
+            "trip_id": trip.id,
+            "received_at": get_current_time(),
+            "reports": to_json(valid_reports).decode(),
+        },
     )
     delete_excess_positions(session, trip.id)
     publish_trip_changes(session, [trip.id])
@@ -74,18 +95,6 @@ def get_last_position(session: Session, trip_id: UUID) -> PositionReport | None:
 
 
 def get_track(session: Session, trip_id: UUID) -> list[TrackPoint]:
-    """Return every nth position, oldest first, always with the first and the last."""
-    position_count = session.scalars(select(func.count()).where(Position.trip_id == trip_id)).one()
-    stride = position_count // (MAX_TRACK_POINT_COUNT - 1) + 1
-    row_index = (func.row_number().over(order_by=Position.recorded_at) - 1).label("row_index")
-    positions = (
-        select(Position.lat, Position.lon, row_index).where(Position.trip_id == trip_id).subquery()
-    )
-    rows = session.execute(
-        select(positions.c.lat, positions.c.lon)
-        .where(
-            or_(positions.c.row_index % stride == 0, positions.c.row_index == position_count - 1)
-        )
-        .order_by(positions.c.row_index)
-    )
+    """Return evenly spaced positions, oldest first, including the first and the last."""
+    rows = session.execute(TRACK_QUERY, {"trip_id": trip_id, "max_count": MAX_TRACK_POINT_COUNT})
     return [TrackPoint(lat=lat, lon=lon) for lat, lon in rows]

@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 
-from fastapi import APIRouter, BackgroundTasks, Response, UploadFile, status
+from fastapi import APIRouter, BackgroundTasks, Response, status
 
 from bydusk.auth.dependencies import CurrentUser
 from bydusk.deadlines.jobs import DeadlineJobs
@@ -16,7 +16,7 @@ from bydusk.trips import (
     transitions,
     trip_contacts,
 )
-from bydusk.trips.dependencies import IdempotencyKey, OwnedTrip
+from bydusk.trips.dependencies import EncodedPhoto, IdempotencyKey, OwnedTrip
 from bydusk.trips.responses import build_trip_response
 from bydusk.trips.schemas import (
     AddTripContactRequest,
@@ -154,8 +154,13 @@ def get_track(session: DatabaseSession, trip: OwnedTrip) -> TrackResponse:
 
 
 @router.put("/trips/{trip_id}/photo", status_code=status.HTTP_204_NO_CONTENT)
-def upload_photo(session: DatabaseSession, trip: OwnedTrip, photo: UploadFile) -> None:
-    photos.store_photo(session, trip, photo.file)
+def upload_photo(
+    # jpeg_bytes precedes session, so that no database connection is held during encoding.
+    jpeg_bytes: EncodedPhoto,
+    session: DatabaseSession,
+    trip: OwnedTrip,
+) -> None:
+    photos.store_photo(session, trip, jpeg_bytes)
 
 
 @router.get(
