@@ -16,7 +16,7 @@ from bydusk.clock import get_current_time
 from bydusk.errors import NotFoundError
 from bydusk.models import Trip, TripState
 
-# Bounds the transaction size and the bind parameter count after a long outage.
+# Bounds the transaction size after a long outage.
 MAX_DUE_TRIP_COUNT = 2000
 
 

@@ -1,3 +1,4 @@
+import struct
 from io import BytesIO
 from typing import BinaryIO
 from uuid import UUID
@@ -16,6 +17,8 @@ MAX_PIXEL_COUNT = 50_000_000
 MAX_OUTPUT_SIZE = (1280, 1280)
 JPEG_QUALITY = 70
 INPUT_FORMATS = ("JPEG", "PNG", "WEBP")
+# Pillow reports malformed image or EXIF data with any of these types.
+MALFORMED_IMAGE_ERRORS = (OSError, SyntaxError, ValueError, TypeError, LookupError, struct.error)
 
 
 def resize_photo(photo_file: BinaryIO) -> Image.Image:
@@ -24,26 +27,28 @@ def resize_photo(photo_file: BinaryIO) -> Image.Image:
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError(f"size {source.size} exceeds MAX_PIXEL_COUNT")
         source.thumbnail(MAX_OUTPUT_SIZE)
-        foreground = ImageOps.exif_transpose(source).convert("RGBA")
+        upright = ImageOps.exif_transpose(source)
+    if upright.mode == "I;16":
+        # convert() clips 16-bit samples instead of scaling them.
+        upright = upright.point(lambda sample: sample / 256)
+    foreground = upright.convert("RGBA")
     photo = Image.new("RGB", foreground.size, "white")
     photo.paste(foreground, mask=foreground)
     return photo
 
 
 def encode_photo(photo_file: BinaryIO) -> bytes:
+    output = BytesIO()
     try:
-        photo = resize_photo(photo_file)
+        resize_photo(photo_file).save(output, "JPEG", quality=JPEG_QUALITY, progressive=True)
     except Image.DecompressionBombError as error:
         raise PayloadTooLargeError(
             "photo_too_large", "That photo is too large. Use one of up to 50 megapixels."
         ) from error
-    # Pillow's decoders report malformed data with any of these types.
-    except (OSError, SyntaxError, ValueError) as error:
+    except MALFORMED_IMAGE_ERRORS as error:
         raise InvalidInputError(
             "invalid_photo", "That file isn’t a photo we can read. Use a JPEG, PNG or WebP image."
         ) from error
-    output = BytesIO()
-    photo.save(output, "JPEG", quality=JPEG_QUALITY, progressive=True)
     return output.getvalue()
 
 

@@ -1,11 +1,11 @@
 from collections.abc import Sequence
 
-from fastapi import APIRouter, BackgroundTasks, Response, status
+from fastapi import APIRouter, BackgroundTasks, Response
 
 from bydusk.auth.dependencies import CurrentUser
 from bydusk.deadlines.jobs import DeadlineJobs
 from bydusk.dependencies import AppSettings, DatabaseSession
-from bydusk.models import StartPoint, Trip, TripState
+from bydusk.models import StartPoint
 from bydusk.trips import (
     creation,
     deletion,
@@ -16,7 +16,13 @@ from bydusk.trips import (
     transitions,
     trip_contacts,
 )
-from bydusk.trips.dependencies import EncodedPhoto, IdempotencyKey, OwnedTrip
+from bydusk.trips.dependencies import (
+    DEADLINE_JOB_SYNC,
+    EncodedPhoto,
+    IdempotencyKey,
+    OwnedTrip,
+    sync_deadline_job,
+)
 from bydusk.trips.responses import build_trip_response
 from bydusk.trips.schemas import (
     AddTripContactRequest,
@@ -36,14 +42,6 @@ from bydusk.trips.schemas import (
 router = APIRouter(tags=["trips"])
 
 
-def sync_deadline_job(tasks: BackgroundTasks, jobs: DeadlineJobs, trip: Trip) -> None:
-    """Store or remove the trip's deadline job after the request's transaction commits."""
-    if trip.state is TripState.ACTIVE:
-        tasks.add_task(jobs.replace_job, trip.id, trip.deadline_at)
-    else:
-        tasks.add_task(jobs.remove_job, trip.id)
-
-
 @router.post("/trips")
 def create_trip(
     session: DatabaseSession,
@@ -51,68 +49,44 @@ def create_trip(
     body: CreateTripRequest,
     tasks: BackgroundTasks,
     jobs: DeadlineJobs,
-    idempotency_key: IdempotencyKey = None,
+    key: IdempotencyKey = None,
 ) -> TripResponse:
-    trip = creation.create_trip(session, user, body, idempotency_key)
-    sync_deadline_job(tasks, jobs, trip)
+    trip = creation.create_trip(session, user, body, key)
+    tasks.add_task(sync_deadline_job, jobs, trip)
     return build_trip_response(session, trip)
 
 
-@router.post("/trips/{trip_id}/extend")
+@router.post("/trips/{trip_id}/extend", dependencies=[DEADLINE_JOB_SYNC])
 def extend_trip(
-    session: DatabaseSession,
-    trip: OwnedTrip,
-    body: ExtendTripRequest,
-    tasks: BackgroundTasks,
-    jobs: DeadlineJobs,
-    idempotency_key: IdempotencyKey = None,
+    session: DatabaseSession, trip: OwnedTrip, body: ExtendTripRequest, key: IdempotencyKey = None
 ) -> TripResponse:
-    transitions.extend_trip(session, trip, body.return_at, idempotency_key)
-    sync_deadline_job(tasks, jobs, trip)
+    transitions.extend_trip(session, trip, body.return_at, key)
     return build_trip_response(session, trip)
 
 
-@router.post("/trips/{trip_id}/checkin")
+@router.post("/trips/{trip_id}/checkin", dependencies=[DEADLINE_JOB_SYNC])
 def check_in_trip(
-    session: DatabaseSession,
-    trip: OwnedTrip,
-    body: CheckInRequest,
-    tasks: BackgroundTasks,
-    jobs: DeadlineJobs,
-    idempotency_key: IdempotencyKey = None,
+    session: DatabaseSession, trip: OwnedTrip, body: CheckInRequest, key: IdempotencyKey = None
 ) -> TripResponse:
-    transitions.check_in_trip(session, trip, body.checked_in_at, idempotency_key)
+    transitions.check_in_trip(session, trip, body.checked_in_at, key)
     if body.position is not None:
         positions.store_positions(session, trip, [body.position])
-    sync_deadline_job(tasks, jobs, trip)
     return build_trip_response(session, trip)
 
 
-@router.post("/trips/{trip_id}/back")
+@router.post("/trips/{trip_id}/back", dependencies=[DEADLINE_JOB_SYNC])
 def end_trip(
-    session: DatabaseSession,
-    trip: OwnedTrip,
-    body: EndTripRequest,
-    tasks: BackgroundTasks,
-    jobs: DeadlineJobs,
-    idempotency_key: IdempotencyKey = None,
+    session: DatabaseSession, trip: OwnedTrip, body: EndTripRequest, key: IdempotencyKey = None
 ) -> TripResponse:
-    transitions.end_trip(session, trip, body.ended_at, idempotency_key)
-    sync_deadline_job(tasks, jobs, trip)
+    transitions.end_trip(session, trip, body.ended_at, key)
     return build_trip_response(session, trip)
 
 
-@router.post("/trips/{trip_id}/cancel")
+@router.post("/trips/{trip_id}/cancel", dependencies=[DEADLINE_JOB_SYNC])
 def cancel_trip(
-    session: DatabaseSession,
-    trip: OwnedTrip,
-    body: EndTripRequest,
-    tasks: BackgroundTasks,
-    jobs: DeadlineJobs,
-    idempotency_key: IdempotencyKey = None,
+    session: DatabaseSession, trip: OwnedTrip, body: EndTripRequest, key: IdempotencyKey = None
 ) -> TripResponse:
-    transitions.cancel_trip(session, trip, body.ended_at, idempotency_key)
-    sync_deadline_job(tasks, jobs, trip)
+    transitions.cancel_trip(session, trip, body.ended_at, key)
     return build_trip_response(session, trip)
 
 
@@ -153,7 +127,7 @@ def get_track(session: DatabaseSession, trip: OwnedTrip) -> TrackResponse:
     return TrackResponse(points=positions.get_track(session, trip.id))
 
 
-@router.put("/trips/{trip_id}/photo", status_code=status.HTTP_204_NO_CONTENT)
+@router.put("/trips/{trip_id}/photo", status_code=204)
 def upload_photo(
     # jpeg_bytes precedes session, so that no database connection is held during encoding.
     jpeg_bytes: EncodedPhoto,
@@ -172,16 +146,9 @@ def get_photo(session: DatabaseSession, trip: OwnedTrip) -> Response:
     return photos.get_photo_response(session, trip.id)
 
 
-@router.delete("/trips/{trip_id}", status_code=status.HTTP_204_NO_CONTENT)
-def delete_trip(
-    session: DatabaseSession,
-    settings: AppSettings,
-    trip: OwnedTrip,
-    tasks: BackgroundTasks,
-    jobs: DeadlineJobs,
-) -> None:
+@router.delete("/trips/{trip_id}", status_code=204, dependencies=[DEADLINE_JOB_SYNC])
+def delete_trip(session: DatabaseSession, settings: AppSettings, trip: OwnedTrip) -> None:
     deletion.delete_trip(session, settings, trip)
-    tasks.add_task(jobs.remove_job, trip.id)
 
 
 @router.get("/start-points", response_model=list[StartPointResponse])

@@ -1,8 +1,11 @@
 from io import BytesIO
+from random import Random
 
 import pytest
 from PIL import ExifTags, Image
 
+from bydusk.errors import DomainError
+from bydusk.trips.photos import encode_photo
 from tests.trips.support import encode_image, get_error, get_status_path
 
 EXIF_ROTATE_90_CLOCKWISE = 6
@@ -74,6 +77,12 @@ def test_transparent_pixels_become_white(round_trip_photo):
     assert photo.getpixel((4, 4)) == (255, 255, 255)
 
 
+def test_16_bit_photo_keeps_its_brightness(round_trip_photo):
+    photo = round_trip_photo(encode_image(Image.new("I;16", (8, 8), 0x8000), "PNG"))
+
+    assert photo.getpixel((4, 4)) == (128, 128, 128)
+
+
 def test_second_upload_replaces_photo(round_trip_photo):
     round_trip_photo(encode_image(Image.new("RGB", (64, 48))))
 
@@ -109,6 +118,26 @@ def test_missing_photo_is_not_found(maya, trip_id):
 )
 def test_unreadable_file_is_rejected(maya, trip_id, content):
     assert get_error(maya.upload_photo(trip_id, content)) == (422, "invalid_photo")
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
+def test_corrupt_photo_is_encoded_or_rejected_with_domain_error():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = EXIF_ROTATE_90_CLOCKWISE
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (46.0, 31.0, 22.8)}
+    original = encode_image(Image.new("RGB", (8, 8)), "WEBP", exif=exif)
+    random = Random(1)
+    outcomes = set()
+
+    for _ in range(1000):
+        content = bytearray(original)
+        content[random.randrange(len(content))] = random.randrange(13)
+        try:
+            outcomes.add(Image.open(BytesIO(encode_photo(BytesIO(content)))).format)
+        except DomainError as error:
+            outcomes.add(error.code)
+
+    assert outcomes == {"JPEG", "invalid_photo"}
 
 
 @pytest.mark.parametrize("size", [(10_000, 5001), (15_000, 15_000)])
