@@ -38,3 +38,14 @@ export async function pressButton(name: string | RegExp) {
   fireEvent.press(buttons.at(-1)!);
   await advanceTime(0);
 }
+
+export async function fillField(label: string | RegExp, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}
+
+/** Runs a change from outside React, such as a server event, and renders its effects. */
+export async function applyChange(change: () => unknown) {
+  await act(async () => void (await change()));
+  await advanceTime(0);
+}

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { expect } from '@playwright/test';
@@ -16,6 +16,7 @@ export async function startServer(smtpUrl: string) {
     env: {
       ...process.env,
       HOST: '127.0.0.1',
+      PGAPPNAME: url,
       PORT: String(port),
       PUBLIC_URL: url,
       SMTP_URL: smtpUrl,
@@ -38,4 +39,12 @@ export async function startServer(smtpUrl: string) {
       await exit;
     },
   };
+}
+
+/** Names the tables of the server at serverUrl that have a row containing one of `values`. */
+export function findTablesContaining(serverUrl: string, values: string[]) {
+  const commandArguments = ['-m', 'tests.find_tables', serverUrl, values.join('|')];
+  return execFileSync('.venv/bin/python', commandArguments, { cwd: 'server', encoding: 'utf8' })
+    .split('\n')
+    .filter(Boolean);
 }

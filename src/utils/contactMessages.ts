@@ -13,7 +13,7 @@ export interface ContactDescription {
 
 function describeAcceptedContact(contact: ContactResponse): ContactDescription {
   const channels = describeChannels(contact);
-  const account = contact.linked_display_name && ` · on Bydusk as ${contact.linked_display_name}`;
+  const account = contact.linked_display_name && `\nOn Bydusk as ${contact.linked_display_name}`;
   return { label: 'Accepted', tone: 'success', detail: `Hears by ${channels}${account ?? ''}` };
 }
 
@@ -24,7 +24,7 @@ export function describeContact(contact: ContactResponse): ContactDescription {
     return { label, tone: 'neutral', detail: 'Won’t hear if you’re late' };
   }
   if (contact.invite_status === 'failed') {
-    const detail = 'The invite couldn’t be delivered. Check the address.';
+    const detail = 'Delivery failed. Check the address.';
     return { label: 'Not sent', tone: 'danger', detail };
   }
   if (contact.is_invite_expired) {
@@ -33,7 +33,7 @@ export function describeContact(contact: ContactResponse): ContactDescription {
   const detail =
     contact.invite_status === 'queued'
       ? 'Sending the invite…'
-      : `No answer since ${formatDate(contact.invited_at)}`;
+      : `Sent ${formatDate(contact.invited_at)}`;
   return { label: 'Invited', tone: 'warning', detail };
 }
 

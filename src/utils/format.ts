@@ -33,15 +33,25 @@ export function formatInstant(instant: Instant, options: Intl.DateTimeFormatOpti
   return format.format(new Date(instant));
 }
 
+function getTimeOptions(): Intl.DateTimeFormatOptions {
+  const hourCycle = getCalendars()[0].uses24hourClock ? 'h23' : 'h12';
+  return { hour: 'numeric', minute: '2-digit', hourCycle };
+}
+
 /** "2:30 PM" or "14:30", by the phone's clock setting. */
 export function formatTime(instant: Instant, timeZone?: string): string {
-  const hourCycle = getCalendars()[0].uses24hourClock ? 'h23' : 'h12';
-  return formatInstant(instant, { hour: 'numeric', minute: '2-digit', hourCycle, timeZone });
+  return formatInstant(instant, { ...getTimeOptions(), timeZone });
 }
 
 /** "Sat, Oct 9". */
 export function formatDate(instant: Instant, timeZone?: string): string {
   return formatInstant(instant, { weekday: 'short', day: 'numeric', month: 'short', timeZone });
+}
+
+/** "Sat, Oct 9, 2:00 PM PDT". */
+export function formatZonedTime(instant: Instant, timeZone: string): string {
+  const time = formatInstant(instant, { ...getTimeOptions(), timeZoneName: 'short', timeZone });
+  return `${formatDate(instant, timeZone)}, ${time}`;
 }
 
 function getDayOffset(instant: Instant, now: Instant): number {

@@ -24,7 +24,7 @@ export function describeLocationPermission(permission: LocationPermission): Perm
 export function describeNotificationPermission(
   permission: NotificationPermission,
 ): PermissionDescription {
-  const detail = 'Reminders before you’re due back';
+  const detail = 'For reminders and alerts';
   if (permission.status === 'undetermined') return { label: 'Turn on', tone: 'primary', detail };
   if (permission.status === 'denied') {
     return { label: 'Off', tone: 'warning', detail: 'No reminders. Contacts are still alerted.' };

@@ -1,9 +1,7 @@
-import { getCalendars } from 'expo-localization';
-
 import type { Tone } from '@/constants/theme';
 import type { TripSummary } from '@/types/api.generated';
 
-import { formatDate, formatDuration, formatInstant, type Instant } from './format';
+import { formatDuration, formatInstant } from './format';
 
 export interface TripSection {
   key: string;
@@ -50,16 +48,4 @@ export function groupTripsByMonth(trips: TripSummary[]): TripSection[] {
     sections.set(key, section);
   }
   return [...sections.values()];
-}
-
-/** "Sat, Oct 9, 2:00 PM PDT". */
-export function formatZonedTime(instant: Instant, timeZone: string): string {
-  const timeLabel = formatInstant(instant, {
-    hour: 'numeric',
-    minute: '2-digit',
-    hourCycle: getCalendars()[0].uses24hourClock ? 'h23' : 'h12',
-    timeZoneName: 'short',
-    timeZone,
-  });
-  return `${formatDate(instant, timeZone)}, ${timeLabel}`;
 }

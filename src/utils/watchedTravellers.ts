@@ -32,7 +32,7 @@ function getPhase(trip: WatchedTrip | null, nowMs: number): TravellerPhase {
 const TIME_PREFIXES: Partial<Record<TravellerPhase, string>> = {
   active: 'Back by',
   resolved_reached: 'Reached at',
-  ended: 'Back at',
+  ended: 'Got back at',
   cancelled: 'Cancelled at',
 };
 

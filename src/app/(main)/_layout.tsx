@@ -1,6 +1,7 @@
-import { Redirect, router, Stack, usePathname } from 'expo-router';
+import { router, Stack, usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { DismissTo } from '@/components/trip/DismissTo';
 import { useCurrentTrip } from '@/hooks/useCurrentTrip';
 import { usePendingPath } from '@/hooks/usePendingPath';
 import { useServices } from '@/hooks/useServices';
@@ -17,7 +18,8 @@ function SignInRedirect({ shouldKeepPath }: { shouldKeepPath: boolean }): ReactE
     if (shouldKeepPath && requestedPath !== '/') navigation.setPendingPath(requestedPath);
   }, [navigation, requestedPath, shouldKeepPath]);
 
-  return <Redirect href="/sign-in" />;
+  // Sign-in is already in the stack if a link arrived while it was open.
+  return <DismissTo href="/sign-in" />;
 }
 
 /** Opens the running trip at launch, and the path of a notification or of a link before sign-in. */

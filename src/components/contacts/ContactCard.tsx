@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -36,14 +37,21 @@ export function ContactCard({ contact, onRemove }: ContactCardProps): ReactEleme
     <Card className="overflow-hidden">
       <SwipeToDelete label="Remove" onSwipe={onRemove}>
         <View className="bg-surface px-4 pt-1.5">
-          <PersonRow
-            name={name}
-            subtitle={email}
-            badge={{ label, tone, icon: isAccepted ? Check : undefined }}
-          />
+          <View className="-mr-3 flex-row items-center">
+            <View className="flex-1">
+              <PersonRow name={name} subtitle={email} />
+            </View>
+            <IconButton
+              icon={Trash}
+              variant="subdued"
+              accessibilityLabel={`Remove ${name}`}
+              onPress={onRemove}
+            />
+          </View>
           <Divider />
-          <View className="-mr-2.5 flex-row items-center">
-            <Text variant="caption" color="secondary" className="flex-1 py-2.5">
+          <View className="min-h-[52px] flex-row items-center gap-2.5">
+            <Badge label={label} tone={tone} icon={isAccepted ? Check : undefined} />
+            <Text variant="caption" color="secondary" className="flex-1 py-2">
               {detail}
             </Text>
             {!isAccepted && (
@@ -52,16 +60,11 @@ export function ContactCard({ contact, onRemove }: ContactCardProps): ReactEleme
                 accessibilityLabel={`Resend invite to ${name}`}
                 variant="ghost"
                 size="medium"
+                className="-mx-3"
                 isLoading={resend.isPending}
                 onPress={() => resend.mutate()}
               />
             )}
-            <IconButton
-              icon={Trash}
-              variant="plain"
-              accessibilityLabel={`Remove ${name}`}
-              onPress={onRemove}
-            />
           </View>
           {resend.errorMessage !== undefined && !isAccepted && (
             <View className="pb-3">

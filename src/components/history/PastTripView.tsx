@@ -15,8 +15,8 @@ import { TitledCard } from '@/components/ui/TitledCard';
 import { useCurrentTrip } from '@/hooks/useCurrentTrip';
 import { useServices } from '@/hooks/useServices';
 import type { TripResponse } from '@/types/api.generated';
+import { formatZonedTime } from '@/utils/format';
 import { navigateBack } from '@/utils/navigation';
-import { formatZonedTime } from '@/utils/tripHistory';
 
 import { DeleteTripSheet } from './DeleteTripSheet';
 import { TripOverviewCard } from './TripOverviewCard';

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { FactList } from '@/components/ui/FactList';
 import { TitledCard } from '@/components/ui/TitledCard';
 import type { TripResponse } from '@/types/api.generated';
-import { formatCoordinates, formatMinutes } from '@/utils/format';
-import { formatZonedTime } from '@/utils/tripHistory';
+import { formatCoordinates, formatMinutes, formatZonedTime } from '@/utils/format';
 
 export function TripPlanCard({ trip }: { trip: TripResponse }): ReactElement {
   const valuesByLabel = {

@@ -1,13 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { useCurrentTrip } from '@/hooks/useCurrentTrip';
 import { useServices } from '@/hooks/useServices';
 import { showToast } from '@/stores/toastStore';
 import { deleteConfirmationSchema } from '@/utils/formSchemas';
+import { playWarningHaptic } from '@/utils/haptics';
 
 function RunningTripWarning(): ReactElement | null {
   const trip = useCurrentTrip();
@@ -34,16 +35,21 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
     onSuccess: () => showToast('Your account and its data are deleted'),
   });
 
+  useEffect(() => playWarningHaptic(), []);
+
   return (
-    <ConfirmSheet
+    <FormSheet
       title="Delete account and all data?"
-      message="Your trips, positions, photos and contacts are deleted for good. People you watch can still alert you by email."
-      confirmLabel="Delete account"
-      isDestructive
-      isDisabled={!deleteConfirmationSchema.safeParse(confirmation).success}
-      isLoading={deletion.isPending}
+      message="Your trips, positions, photos and contacts are deleted for good. You stay an email contact for people you watch."
+      submitButton={{
+        label: 'Delete account',
+        variant: 'danger',
+        isDisabled: !deleteConfirmationSchema.safeParse(confirmation).success,
+        isLoading: deletion.isPending,
+        onPress: () => deletion.mutate(),
+      }}
+      isDirty={false}
       errorMessage={deletion.errorMessage}
-      onConfirm={() => deletion.mutate()}
       onClose={onClose}
     >
       <RunningTripWarning />
@@ -55,6 +61,6 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
         autoCorrect={false}
         enterKeyHint="done"
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -10,6 +10,7 @@ const RIDGES_HEIGHT = 140;
 /** The brand artwork. The sky fills the parent view; the ridges keep their ratio at its bottom. */
 export function DuskScene(): ReactElement {
   const gradientId = useId();
+  const horizonGradientId = useId();
   return (
     <View aria-hidden className="absolute inset-0 justify-end overflow-hidden">
       <View className="absolute inset-0">
@@ -31,6 +32,14 @@ export function DuskScene(): ReactElement {
           viewBox={`0 0 ${RIDGES_WIDTH} ${RIDGES_HEIGHT}`}
           preserveAspectRatio="none"
         >
+          {/* Separates the ridges from a sky that is too short to reach its horizon color. */}
+          <Defs>
+            <LinearGradient id={horizonGradientId} x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={FIXED_COLORS['sky-horizon']} stopOpacity={0} />
+              <Stop offset="0.8" stopColor={FIXED_COLORS['sky-horizon']} />
+            </LinearGradient>
+          </Defs>
+          <Rect width={RIDGES_WIDTH} height={120} fill={`url(#${horizonGradientId})`} />
           <Circle cx={296} cy={44} r={42} fill={FIXED_COLORS.white} opacity={0.14} />
           <Circle cx={296} cy={44} r={25} fill={FIXED_COLORS.accent} />
           <Path

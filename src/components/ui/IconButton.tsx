@@ -10,6 +10,7 @@ const VARIANT_STYLES = {
   surface: { fillClass: 'bg-surface', color: 'content' },
   onSky: { fillClass: 'bg-white-translucent', color: 'white' },
   plain: { fillClass: '', color: 'primary-text' },
+  subdued: { fillClass: '', color: 'secondary' },
 } as const;
 
 interface IconButtonProps {

@@ -11,21 +11,21 @@ interface PersonRowProps {
   badge?: BadgeProps;
 }
 
-/** The badge shares only the name's line, so that the subtitle is never truncated. */
+/** The badge moves below the text if both do not fit on one line. */
 export function PersonRow({ name, subtitle, badge }: PersonRowProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3 py-2.5">
+    <View className="flex-row gap-3 py-2.5">
       <Avatar name={name} />
-      <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
+        <View className="max-w-full">
+          <Text variant="bodyStrong" numberOfLines={2}>
             {name}
           </Text>
-          {badge && <Badge {...badge} />}
+          <Text variant="caption" color="secondary">
+            {subtitle}
+          </Text>
         </View>
-        <Text variant="caption" color="secondary">
-          {subtitle}
-        </Text>
+        {badge && <Badge {...badge} />}
       </View>
     </View>
   );

@@ -20,7 +20,7 @@ export function TravellerCard({ traveller }: { traveller: TravellerSummary }): R
         </View>
         <IconButton
           icon={Ellipsis}
-          variant="plain"
+          variant="subdued"
           accessibilityLabel={`Options for ${traveller.traveller_name}`}
           onPress={() => openInvite(traveller.invite_token)}
         />

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AddContactSheet } from '@/components/contacts/AddContactSheet';
 import { ContactCard } from '@/components/contacts/ContactCard';
@@ -17,7 +18,7 @@ import { MAX_CONTACT_COUNT } from '@/constants/limits';
 import { useServices } from '@/hooks/useServices';
 import type { ContactResponse } from '@/types/api.generated';
 
-const LIMIT_HINT = `You can have up to ${MAX_CONTACT_COUNT}. Remove one to add another.`;
+const LIMIT_HINT = `${MAX_CONTACT_COUNT} is the limit. Remove one to add another.`;
 
 export default function ContactsScreen(): ReactElement {
   const query = useQuery(useServices().queries.contacts());
@@ -57,11 +58,14 @@ export default function ContactsScreen(): ReactElement {
         </QueryContent>
       </ScreenContent>
       {contactCount > 0 && (
-        <Button
-          {...addButton}
-          className="px-5 pb-5 pt-2"
-          disabledHint={contactCount >= MAX_CONTACT_COUNT ? LIMIT_HINT : undefined}
-        />
+        <View className="border-t border-divider bg-surface px-5 pb-3.5 pt-3">
+          <Button
+            {...addButton}
+            variant="tinted"
+            size="medium"
+            disabledHint={contactCount >= MAX_CONTACT_COUNT ? LIMIT_HINT : undefined}
+          />
+        </View>
       )}
       {isAdding && <AddContactSheet onClose={() => setIsAdding(false)} />}
       {contactToRemove && (
