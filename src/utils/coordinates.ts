@@ -49,6 +49,8 @@ function parseAnglePair(text: string): TrackPoint | null {
   const numbers = normalizedText.match(NUMBER_PATTERN) ?? [];
   const hemispheres = normalizedText.replace(/[^NSEW]/g, '');
   if (![2, 4, 6].includes(numbers.length)) return null;
+  // Two numbers with a minute mark are a single angle.
+  if (numbers.length === 2 && /°.*['′’]/.test(normalizedText)) return null;
   if (!/^([NS][EW]|[EW][NS])?$/.test(hemispheres)) return null;
 
   const first = parseAngle(numbers.slice(0, numbers.length / 2), hemispheres[0]);

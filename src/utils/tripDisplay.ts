@@ -35,6 +35,15 @@ export function describeChannels({ channels }: Pick<TripContactResponse, 'channe
   return channels.includes('push') ? 'app and email' : 'email';
 }
 
+/** "By email" if the contacts have the same channels, else "Sam by app and email · Dad by email". */
+export function summarizeChannels(contacts: TripContactResponse[]): string {
+  const descriptions = [...new Set(contacts.map(describeChannels))];
+  if (descriptions.length === 1) return `By ${descriptions[0]}`;
+  return contacts
+    .map((contact) => `${contact.contact_name} by ${describeChannels(contact)}`)
+    .join(' · ');
+}
+
 function findLatestEvent(trip: TripResponse, kind: EventKind): TripEventResponse | undefined {
   return trip.events.findLast((event) => event.kind === kind);
 }

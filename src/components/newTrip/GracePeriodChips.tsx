@@ -14,7 +14,7 @@ interface GracePeriodChipsProps {
 
 export function GracePeriodChips({ value, onChange }: GracePeriodChipsProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Grace period" className="flex-row flex-wrap gap-1.5">
+    <View role="radiogroup" aria-label="Grace period" className="flex-row gap-1">
       {GRACE_OPTIONS_MIN.map((graceMin) => (
         <Chip
           key={graceMin}

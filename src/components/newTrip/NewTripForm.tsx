@@ -58,8 +58,7 @@ export function NewTripForm({ sourceTrip, user }: NewTripFormProps): ReactElemen
           <Banner
             tone="warning"
             icon={CloudOff}
-            title="No signal"
-            message="You can start, but no alert is set until your phone finds signal."
+            title="No signal. You can start, but no alert is set until your phone reconnects."
           />
         )}
         <StartPointCard draft={draft} onPress={() => setIsChoosingPoint(true)} />

@@ -22,10 +22,10 @@ function AlertSentence({ plan, nowMs }: { plan: TripPlan; nowMs: number }): Reac
   const count = isSingular ? 'your contact' : `your ${plan.contacts.length} contacts`;
   const deadlineAtMs = Date.parse(plan.return_at) + plan.grace_min * MINUTE_MS;
   return (
-    <Text variant="caption" className="text-center">
+    <Text className="text-center">
       If you’re not back, {names.length > MAX_NAMES_LENGTH ? count : names}{' '}
       {isSingular ? 'hears' : 'hear'} at{' '}
-      <Text variant="captionStrong">{formatTimeWithDay(deadlineAtMs, nowMs)}</Text>.
+      <Text variant="bodyStrong">{formatTimeWithDay(deadlineAtMs, nowMs)}</Text>.
     </Text>
   );
 }

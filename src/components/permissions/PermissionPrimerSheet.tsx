@@ -37,7 +37,7 @@ export function PermissionPrimerSheet({
           <Row
             leading={<IconCircle icon={MapPin} />}
             title="Location, during trips only"
-            subtitle="If you’re late, your contacts see where you last were."
+            subtitle="Your contacts can see your last position. Nothing is recorded between trips."
           />
         )}
         {notifications.status === 'undetermined' && (

@@ -15,7 +15,7 @@ export function ScreenOffRecordingRow(): ReactElement {
       subtitle={
         isBackgroundTrackingEnabled
           ? 'During trips only. Uses more battery.'
-          : 'Off: only while Bydusk is open.'
+          : 'Now only while Bydusk is open.'
       }
       value={isBackgroundTrackingEnabled}
       onChange={(isEnabled) =>

@@ -12,8 +12,8 @@ import { useRefreshControlProps } from '@/hooks/useRefreshControlProps';
 import { navigateBack } from '@/utils/navigation';
 
 const HEADER_HEIGHT = 56;
-// The map cannot fit a track into a viewport without height.
-const MIN_MAP_VIEWPORT_HEIGHT = 140;
+// With less height the map cannot fit its markers, so the panel covers it.
+const MIN_MAP_HEIGHT = 100;
 
 interface MapPanelProps {
   map: MapViewProps;
@@ -39,8 +39,9 @@ export function MapPanel({
   const [overviewHeight, setOverviewHeight] = useState(0);
   const topInset = insets.top + HEADER_HEIGHT;
   const availableHeight = Math.max(0, totalHeight - topInset);
-  const mapHeight = Math.max(0, availableHeight - overviewHeight);
-  const coveredHeight = Math.max(0, availableHeight - Math.max(mapHeight, MIN_MAP_VIEWPORT_HEIGHT));
+  const freeHeight = availableHeight - overviewHeight;
+  const mapHeight = freeHeight < MIN_MAP_HEIGHT ? 0 : freeHeight;
+  const coveredHeight = Math.max(0, availableHeight - Math.max(mapHeight, MIN_MAP_HEIGHT));
 
   return (
     <View
@@ -80,7 +81,7 @@ export function MapPanel({
             />
             <View className="grow rounded-t-sheet bg-surface px-5 pb-3">
               <View
-                className="gap-3 pt-2"
+                className="gap-3 pb-1 pt-2"
                 onLayout={(event) => setOverviewHeight(event.nativeEvent.layout.height)}
               >
                 <View className="h-1 w-10 self-center rounded-full bg-outline" />

@@ -19,6 +19,7 @@ import type { CurrentTrip } from '@/types/trip';
 import { formatMinutes } from '@/utils/format';
 import { getRepeatDuration } from '@/utils/returnTime';
 import { describeFinishedTrip, joinContactNames } from '@/utils/tripDisplay';
+import { getTripTitle } from '@/utils/tripHistory';
 
 import { SyncErrorBanners } from './SyncErrorBanners';
 
@@ -28,7 +29,7 @@ function RepeatRow({ trip }: { trip: TripResponse }): ReactElement {
     <View className="-my-2">
       <Row
         leading={<IconCircle icon={Repeat} />}
-        title={`Repeat ${trip.route_name ?? trip.start_point.label}`}
+        title={`Repeat ${getTripTitle(trip)}`}
         subtitle={facts.filter(Boolean).join(' · ')}
         maxLineCount={1}
         onPress={() => router.navigate(`/trip/new?repeat=${trip.id}`)}

@@ -50,7 +50,8 @@ function ConnectionBanner({
   return (
     <Banner
       tone="warning"
-      {...unsentMessage}
+      title={unsentMessage.title}
+      message={`${unsentMessage.message} Keep the app open and we’ll keep trying.`}
       // After a back or a cancel, the retry is the screen's primary button.
       action={trip.isInProgress ? retryAction : undefined}
       secondaryAction={trip.unsent.kind === 'start' ? shareAction : undefined}

@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Flag from 'lucide-react-native/icons/flag';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -21,20 +22,31 @@ import type { CurrentTrip } from '@/types/trip';
 import { formatCoordinates, formatTimeWithDay } from '@/utils/format';
 import {
   canCancelTrip,
-  describeChannels,
   describeLastPosition,
   joinContactNames,
+  summarizeChannels,
 } from '@/utils/tripDisplay';
 
 import { openTripDialog } from './TripDialogs';
 
 const AGE_INTERVAL_MS = 30 * SECOND_MS;
 
-function PositionRow(): ReactElement {
-  const { lastSentPosition, unsentCount } = useTracking();
+function PositionRows(): ReactElement {
+  const { lastSentPosition, unsentCount, issue } = useTracking();
   const nowMs = useCurrentTime(AGE_INTERVAL_MS);
   const { title, message } = describeLastPosition(lastSentPosition, unsentCount, nowMs);
-  return <Row leading={<IconCircle icon={MapPin} />} title={title} subtitle={message} />;
+  return (
+    <>
+      <Row leading={<IconCircle icon={MapPin} />} title={title} subtitle={message} />
+      {issue?.kind === 'noFix' && (
+        <Row
+          leading={<IconCircle icon={MapPinOff} tone="warning" />}
+          title={issue.title}
+          subtitle={issue.message}
+        />
+      )}
+    </>
+  );
 }
 
 /** The rows that are visible without scrolling. */
@@ -43,14 +55,12 @@ export function TripStatusRows({ trip }: { trip: CurrentTrip }): ReactElement {
   const { contacts } = trip.details;
   return (
     <View>
-      <PositionRow />
+      <PositionRows />
       {trip.isInProgress && !trip.hasNoContacts && (
         <Row
           leading={<IconCircle icon={Users} />}
           title={joinContactNames(contacts)}
-          subtitle={contacts
-            .map((contact) => `${contact.contact_name} by ${describeChannels(contact)}`)
-            .join(' · ')}
+          subtitle={summarizeChannels(contacts)}
           maxLineCount={1}
           onPress={() => openTripDialog('contacts')}
         />

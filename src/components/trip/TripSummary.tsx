@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Siren from 'lucide-react-native/icons/siren';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TripMap } from '@/components/map/TripMap';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
@@ -14,6 +15,7 @@ import { ScreenFooter } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Timeline } from '@/components/ui/Timeline';
 import { useServices } from '@/hooks/useServices';
+import { useTracking } from '@/hooks/useTracking';
 import type { CurrentTrip } from '@/types/trip';
 import { formatDuration, formatTimeWithDay } from '@/utils/format';
 import { playSuccessHaptic } from '@/utils/haptics';
@@ -36,12 +38,7 @@ function Statistic({ label, value }: { label: string; value: string }): ReactEle
 
 function SummaryActions({ trip }: { trip: CurrentTrip }): ReactElement {
   const { currentTrip } = useServices();
-  const closeSummary = (): void => {
-    navigateBack();
-    void currentTrip.dismissSummary();
-  };
-
-  if (trip.phase !== 'reached') return <Button label="Done" onPress={closeSummary} />;
+  if (trip.phase !== 'reached') return <Button label="Done" onPress={navigateBack} />;
   return (
     <>
       <Button
@@ -50,7 +47,7 @@ function SummaryActions({ trip }: { trip: CurrentTrip }): ReactElement {
         onPress={() => router.replace('/trip/new')}
       />
       <View className="flex-row gap-2">
-        <Button label="Close" variant="outline" className="flex-1" onPress={closeSummary} />
+        <Button label="Close" variant="outline" className="flex-1" onPress={navigateBack} />
         {!trip.unsent && (
           <Button
             label="I’m back"
@@ -72,8 +69,16 @@ interface TripSummaryProps {
 
 export function TripSummary({ trip, endedAt }: TripSummaryProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const { currentTrip } = useServices();
+  const { track } = useTracking();
   const { phase, startedAtMs, unsent } = trip;
   const { title, message } = describeFinishedTrip(trip);
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void currentTrip.dismissSummary()),
+    [currentTrip, navigation],
+  );
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
@@ -95,7 +100,22 @@ export function TripSummary({ trip, endedAt }: TripSummaryProps): ReactElement {
           </Text>
         </View>
         <View className="-mt-6 gap-3 px-5 pb-5">
+          <SyncErrorBanners />
+          {unsent?.isDelayed && <Banner tone="warning" title={UNSENT_TITLES[unsent.kind]} />}
+          {trip.details.was_help_called && (
+            <Banner
+              tone="danger"
+              icon={Siren}
+              title="Help was called on this trip"
+              message="Make sure that the emergency services know you’re safe, so that any search stops."
+            />
+          )}
           <Card className="gap-3 p-4">
+            {track.length > 1 && (
+              <View className="-mx-4 -mt-4 h-40 overflow-hidden rounded-t-card">
+                <TripMap startPoint={trip.details.start_point} track={track} />
+              </View>
+            )}
             <Text variant="subtitle">{trip.title}</Text>
             <Divider />
             <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
@@ -109,16 +129,6 @@ export function TripSummary({ trip, endedAt }: TripSummaryProps): ReactElement {
               <Statistic label="Ended" value={formatTimeWithDay(endedAt)} />
             </View>
           </Card>
-          <SyncErrorBanners />
-          {unsent?.isDelayed && <Banner tone="warning" title={UNSENT_TITLES[unsent.kind]} />}
-          {trip.details.was_help_called && (
-            <Banner
-              tone="danger"
-              icon={Siren}
-              title="Help was called on this trip"
-              message="Make sure that the emergency services know you’re safe, so that any search stops."
-            />
-          )}
           {phase === 'reached' && (
             <Card className="p-4">
               <Timeline

@@ -13,7 +13,7 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-/** Grows to share the width of a `flex-row flex-wrap` parent. */
+/** Shares the width of a `flex-row` parent, at most five to a line. */
 export function Chip({
   label,
   isSelected,
@@ -28,12 +28,13 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
-      className={`min-h-11 min-w-11 grow items-center justify-center rounded-chip border-[1.5px] px-0.5 ${stateClass}`}
+      className={`min-h-11 min-w-[18%] shrink grow items-center justify-center rounded-chip border-[1.5px] ${stateClass}`}
     >
       <Text
         variant="captionStrong"
         color={isSelected ? 'primary-text' : 'content'}
         maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        className="text-center"
       >
         {label}
       </Text>

@@ -1,0 +1,76 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { buildPosition, buildTripContact, buildTripEvent } from '../../../../test/builders';
+import { advanceTime, pressButton } from '../../../../test/renderApp';
+import { renderActiveTrip, renderScenario } from '../../../../test/renderScenario';
+import { getIsoTimeAt, getTimeMs, installScenarioClock } from '../../../../test/tripScenario';
+
+installScenarioClock();
+
+it('shows the last position sent with its age', async () => {
+  await renderActiveTrip({ last_position: buildPosition({ recorded_at: getIsoTimeAt('09:57') }) });
+  expect(screen.getByText('Position sent 3 min ago')).toBeVisible();
+});
+
+it('opens Home if there is no current trip', async () => {
+  await renderScenario('/trip/active');
+  expect(screen).toHavePathname('/');
+});
+
+it('shows a contact as alerted only if the notice was sent', async () => {
+  const contacts = [
+    buildTripContact({ alert_status: 'sent' }),
+    buildTripContact({ contact_name: 'Dad', alert_status: 'queued' }),
+    buildTripContact({ contact_name: 'Priya', alert_status: 'failed' }),
+  ];
+  await renderActiveTrip({ state: 'overdue', contacts });
+  expect(
+    screen.getByText(/^We alerted Sam\. We’re trying to alert Dad\. We couldn’t alert Priya\./),
+  ).toBeVisible();
+});
+
+it('does not claim an alert that the server has not reported', async () => {
+  jest.setSystemTime(getTimeMs('14:20'));
+  await renderActiveTrip();
+  expect(screen.getByText(/^Your contacts may have been alerted/)).toBeVisible();
+});
+
+it('says who called for help', async () => {
+  const events = [buildTripEvent({ kind: 'help_called', actor: 'Sam' })];
+  await renderActiveTrip({ state: 'overdue', was_help_called: true, events });
+  expect(screen.getByText('Sam called for help at 10:00')).toBeVisible();
+});
+
+it('says that no alert is set after "reached", and offers a new trip', async () => {
+  const { api } = await renderActiveTrip({ state: 'overdue' });
+  await act(async () =>
+    api.updateTrip({ state: 'resolved_reached', ended_at: getIsoTimeAt('10:00') }),
+  );
+  await advanceTime(0);
+  expect(screen.getByText(/No alert is set any more/)).toBeVisible();
+
+  await pressButton('Start a new trip');
+
+  expect(screen).toHavePathname('/trip/new');
+});
+
+it('does not show the alert as set without a contact', async () => {
+  await renderActiveTrip({ contacts: [] });
+  expect(screen.getByText('No one will be alerted')).toBeVisible();
+  expect(screen.queryByText('Alert is set')).toBeNull();
+});
+
+it('adds a contact to the running trip', async () => {
+  await renderActiveTrip({ contacts: [] });
+  await pressButton('Add a contact');
+  await pressButton('Add Sam');
+  await pressButton('Done');
+  expect(screen.getByText('Alert is set')).toBeVisible();
+});
+
+it('opens the confirmation from the card on Home', async () => {
+  await renderActiveTrip();
+  await pressButton('Back');
+  await pressButton('I’m back');
+  expect(screen.getByText('Back safe?')).toBeVisible();
+});
