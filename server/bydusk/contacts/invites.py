@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from bydusk.changes import publish_contact_link_change
 from bydusk.clock import get_current_time
+from bydusk.contacts.invite_limits import enforce_acceptance_limit
 from bydusk.contacts.schemas import InviteResponse, InviteState
 from bydusk.errors import ConflictError, NotFoundError
 from bydusk.models import ContactLink, ContactState, User
@@ -70,6 +71,7 @@ def accept_invite(session: Session, link: ContactLink) -> None:
     if link.state is ContactState.ACCEPTED:
         return
     require_open_invite(link)
+    enforce_acceptance_limit(session, link)
     link.state = ContactState.ACCEPTED
     link.accepted_at = get_current_time()
     session.execute(

@@ -1,15 +1,14 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
-from bydusk.clock import get_current_time
 from bydusk.contacts.invites import get_invite_state
 from bydusk.contacts.schemas import InviteState
 from bydusk.database import match_any
 from bydusk.models import ContactLink, ContactState, Trip, TripContact, TripState, User
-from bydusk.models.trip import STATUS_LINK_LIFETIME
+from bydusk.status.access import build_unexpired_trip_condition
 from bydusk.watching.schemas import PendingInvite, WatchedTraveller, WatchedTrip, WatchingResponse
 
 
@@ -21,7 +20,7 @@ def get_visible_trips(session: Session, link_ids: Iterable[UUID]) -> dict[UUID, 
         .where(
             match_any(TripContact.contact_link_id, link_ids),
             TripContact.revoked_at.is_(None),
-            or_(Trip.ended_at.is_(None), Trip.ended_at > get_current_time() - STATUS_LINK_LIFETIME),
+            build_unexpired_trip_condition(),
         )
         # A later row replaces an earlier one in the result, so a running trip comes last.
         .order_by(Trip.ended_at.asc().nulls_last())

@@ -82,3 +82,12 @@ def test_acceptance_erases_a_decline(
     remove_contact(twice_declined_link.id)
 
     assert post_contact().status_code == 200
+
+
+def test_contact_cannot_accept_again_after_three_opt_outs_in_a_day(
+    client, invite_path, answer_invite
+):
+    for action in ["accept", "opt-out"] * 3:
+        answer_invite(action)
+
+    assert client.post(f"{invite_path}/accept").status_code == 429
