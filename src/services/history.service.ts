@@ -40,7 +40,7 @@ export function createHistoryService(context: ServiceContext, sync: SyncService)
       void queryClient.invalidateQueries({ queryKey: queryKeys.startPoints });
       if (stores.tripRecord.getState().snapshot?.id === tripId) {
         void sync.restartFlush();
-        await updateTripRecord(context, { snapshot: null, openTrip: null });
+        await updateTripRecord(context, { snapshot: null });
       }
     },
   };

@@ -78,7 +78,7 @@ export function createServices(options: ServiceOptions): Services {
   const sync = createSyncService(context, positions);
   const tracking = createTrackingService(context, positions, sync);
   const currentTrip = createCurrentTripService(context, { session, sync, tracking });
-  const live = createLiveService(context, { api, sync, transport });
+  const live = createLiveService(context, { api, queryCache, sync, transport });
   const permissions = createPermissionsService(context);
   const publicServices = { currentTrip, live, permissions, session };
   const internalServices = { positions, queryCache, sync, tracking, updateReminders };

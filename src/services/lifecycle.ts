@@ -128,8 +128,10 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
   async function start(): Promise<void> {
     await Promise.all([restoreSession(), permissions.refreshPermissions()]);
     setForeground(adapters.appState.isForeground());
+    // updateTracking writes stores.tracking, so subscribing to it would retry a failure in a loop.
+    const inputStores = Object.values(stores).filter((store) => store !== stores.tracking);
     subscriptions.push(
-      ...Object.values(stores).map((store) => store.subscribe(updateDevice)),
+      ...inputStores.map((store) => store.subscribe(updateDevice)),
       queryClient.getQueryCache().subscribe(updateWidget),
       stores.device.subscribe(handleDeviceChange),
       stores.tripRecord.subscribe(handleRecordChange),

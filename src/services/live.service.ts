@@ -4,6 +4,7 @@ import type { Unsubscribe } from '@/types/subscription';
 
 import type { ApiClient } from './apiClient';
 import type { ServiceContext } from './context';
+import type { QueryCache } from './queryCache';
 import { queryKeys } from './queryKeys';
 import { openReconnectingSocket } from './reconnectingSocket';
 import { getStatusPath } from './status.service';
@@ -25,9 +26,16 @@ export interface LiveService {
   subscribeToStatus(token: string, onStateChange: (state: ConnectionState) => void): Unsubscribe;
 }
 
+interface Dependencies {
+  api: ApiClient;
+  queryCache: QueryCache;
+  sync: SyncService;
+  transport: Transport;
+}
+
 export function createLiveService(
   { queryClient, stores }: ServiceContext,
-  { api, sync, transport }: { api: ApiClient; sync: SyncService; transport: Transport },
+  { api, queryCache, sync, transport }: Dependencies,
 ): LiveService {
   // `ready` follows each connection; any topic may have changed while there was none.
   function handleTopic(topic: Topic): void {
@@ -37,6 +45,8 @@ export function createLiveService(
         void queryClient.invalidateQueries({ queryKey: queryKeys[name] });
       }
     }
+    // Invalidation refetches only what is on screen, but the offline copy must be current too.
+    if (topic !== 'trip') void sync.waitForFlush().then(queryCache.prefetch);
   }
 
   return {

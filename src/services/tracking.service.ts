@@ -41,8 +41,9 @@ export function createTrackingService(
   let latestPosition: PositionReport | null = null;
 
   function getRequiredMode(): TrackingMode | 'off' {
-    const isPermitted = stores.permissions.getState().location.status === 'granted';
-    if (!isPermitted || !stores.currentTrip.getState().trip?.isInProgress) return 'off';
+    const { status, isServiceEnabled } = stores.permissions.getState().location;
+    if (status !== 'granted' || !isServiceEnabled) return 'off';
+    if (!stores.currentTrip.getState().trip?.isInProgress) return 'off';
     if (stores.preferences.getState().isBackgroundTrackingEnabled) return 'background';
     return stores.device.getState().isForeground ? 'foreground' : 'off';
   }

@@ -11,10 +11,11 @@ import { saveUserValue, type ServiceContext } from './context';
 
 export const TRIP_RECORD_KEY = 'trip';
 
-function getRunningTripId({ commands, snapshot }: TripRecord): string | null {
-  const start = commands.filter(isStartCommand).at(-1);
+function getOpenTripId({ commands, openTrip, snapshot }: TripRecord): string | undefined {
+  const start = commands.findLast(isStartCommand);
   if (start) return start.tripId;
-  return snapshot && isTripRunning(snapshot) ? snapshot.id : null;
+  const isOpen = snapshot && (isTripRunning(snapshot) || snapshot.id === openTrip?.id);
+  return isOpen ? snapshot.id : undefined;
 }
 
 /**
@@ -27,9 +28,9 @@ export async function updateTripRecord(
 ): Promise<void> {
   const previousRecord = context.stores.tripRecord.getState();
   const changedRecord = { ...previousRecord, ...changes };
-  const tripId = getRunningTripId(changedRecord);
-  if (tripId && tripId !== changedRecord.openTrip?.id) {
-    changedRecord.openTrip = { id: tripId, linkSecret: context.adapters.system.createUuid() };
+  const id = getOpenTripId(changedRecord);
+  if (id !== changedRecord.openTrip?.id) {
+    changedRecord.openTrip = id ? { id, linkSecret: context.adapters.system.createUuid() } : null;
   }
   const record = replaceEqualDeep(previousRecord, changedRecord);
   if (record === previousRecord) return;

@@ -4,6 +4,7 @@ import type { TripResponse, TripSummary } from '@/types/api.generated';
 import type { CurrentTrip, StartCommand, TripPhase, TripRecord } from '@/types/trip';
 
 import { getRequestedReturnAtMs, isEndCommand, isStartCommand } from './tripCommands';
+import { getTripTitle } from './tripHistory';
 
 export interface DerivationInput extends Pick<TripRecord, 'snapshot' | 'commands' | 'openTrip'> {
   /** The last attempt to reach the server failed. */
@@ -59,7 +60,7 @@ function getPhase(details: TripResponse, returnAtMs: number, nowMs: number): Tri
 
 /** Derives what the screens, reminders, Live Activity and widget show at `nowMs`. */
 export function deriveCurrentTrip(input: DerivationInput, nowMs: number): CurrentTrip | null {
-  const start = input.commands.filter(isStartCommand).at(-1);
+  const start = input.commands.findLast(isStartCommand);
   const details = start ? buildPlannedTrip(start) : input.snapshot;
   if (!details || (!isTripRunning(details) && input.openTrip?.id !== details.id)) return null;
 
@@ -76,7 +77,7 @@ export function deriveCurrentTrip(input: DerivationInput, nowMs: number): Curren
 
   return {
     id: details.id,
-    title: details.route_name || details.start_point.label,
+    title: getTripTitle(details),
     details,
     phase: getPhase(details, returnAtMs, nowMs),
     isInProgress: isTripRunning(details) && !end,

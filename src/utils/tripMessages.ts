@@ -1,13 +1,7 @@
 import type { TripResponse } from '@/types/api.generated';
 import type { CommandKind, CommandRejection, CurrentTrip, UnsentChange } from '@/types/trip';
 
-import {
-  formatCoordinates,
-  formatInstant,
-  formatNames,
-  formatTimeWithDay,
-  type Instant,
-} from './format';
+import { formatCoordinates, formatNames, formatTimeWithDay, formatZonedTime } from './format';
 
 export interface Message {
   title: string;
@@ -59,7 +53,7 @@ export function describeUnsentChange(trip: CurrentTrip, nowMs: number): Message 
 
   const sentences = [
     unsent.kind === 'start'
-      ? 'Find signal before you leave. Until then, no one may hear if you’re late.'
+      ? 'Find signal before you leave. Until then, your contacts may not hear if you’re late.'
       : describeAlertRisk(trip, unsent, nowMs),
   ];
   if (previousTripAlertAtMs !== null) {
@@ -85,18 +79,6 @@ export function describeConfirmedTrip(trip: TripResponse, nowMs: number): Messag
   };
 }
 
-function formatZonedTime(instant: Instant, timeZone: string): string {
-  return formatInstant(instant, {
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZoneName: 'short',
-    timeZone,
-  });
-}
-
 /** The plan as a text message, which can get through where mobile data does not. */
 export function describeTripPlan({ details, requestedReturnAtMs }: CurrentTrip): string {
   const { start_point: startPoint, time_zone: timeZone } = details;
@@ -119,7 +101,7 @@ export function getSignOutWarning(trip: CurrentTrip | null, nowMs: number): stri
   if (trip?.unsent && !trip.details.ended_at) {
     const consequence =
       trip.unsent.kind === 'start'
-        ? 'no one may hear if you’re late'
+        ? 'your contacts may not hear if you’re late'
         : 'your contacts may still be alerted';
     return (
       `${UNSENT_TITLES[trip.unsent.kind]}. It won’t be sent until you sign in again on this ` +

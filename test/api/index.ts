@@ -30,6 +30,23 @@ function matchesRoute(pattern: string, methodAndPath: string): boolean {
   );
 }
 
+function waitForResponse(
+  response: ApiResponse | Promise<ApiResponse>,
+  { signal, timeout }: InternalAxiosRequestConfig,
+): Promise<ApiResponse> {
+  return new Promise((resolve, reject) => {
+    const failRequest = () => finishRequest(NETWORK_FAILURE);
+    const timeoutId = setTimeout(failRequest, timeout);
+    function finishRequest(result: ApiResponse) {
+      clearTimeout(timeoutId);
+      signal?.removeEventListener?.('abort', failRequest);
+      resolve(result);
+    }
+    signal?.addEventListener?.('abort', failRequest);
+    Promise.resolve(response).then(finishRequest, reject);
+  });
+}
+
 export type InMemoryApi = ReturnType<typeof createInMemoryApi>;
 
 /** One user's part of the server, without its validation, deadlines or notices. */
@@ -90,14 +107,10 @@ export function createInMemoryApi(initialData: Partial<ApiData> = {}) {
     const override = overrides.findLast(({ pattern }) =>
       matchesRoute(pattern, `${request.method} ${request.path}`),
     );
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
-    const { status, body } = await Promise.race([
+    const { status, body } = await waitForResponse(
       override ? override.handler(request, () => handleRequest(request)) : handleRequest(request),
-      new Promise<ApiResponse>((resolve) => {
-        timeoutId = setTimeout(() => resolve(NETWORK_FAILURE), config.timeout);
-        config.signal?.addEventListener?.('abort', () => resolve(NETWORK_FAILURE));
-      }),
-    ]).finally(() => clearTimeout(timeoutId));
+      config,
+    );
 
     if (status === NETWORK_FAILURE.status)
       throw new AxiosError('Network Error', 'ERR_NETWORK', config);

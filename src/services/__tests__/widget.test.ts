@@ -1,0 +1,96 @@
+import { buildStartPoint } from '../../../test/builders';
+import { flushPromises } from '../../../test/createTestServices';
+import {
+  createScenario,
+  createTripScenario,
+  getTimeMs,
+  installScenarioClock,
+} from '../../../test/tripScenario';
+
+installScenarioClock();
+
+const getLinkSecret = ({ fakes }) =>
+  fakes.widgetBridge.state.trip.extendUrl.replace('bydusk://trip/extend?secret=', '');
+
+describe('the widget state', () => {
+  it('has the forecast at the latest start point between trips', async () => {
+    const { api, fakes } = await createScenario({ data: { startPoints: [buildStartPoint()] } });
+
+    expect(fakes.widgetBridge.state).toMatchObject({
+      trip: null,
+      weather: { startPointLabel: 'Eagle Ridge trailhead', brief: api.data.weather },
+    });
+  });
+
+  it('shows the alert as set only after the server confirms the start', async () => {
+    const app = await createScenario();
+    await app.setOnline(false);
+
+    await app.startTrip();
+    expect(app.fakes.widgetBridge.state.trip).toMatchObject({
+      isAlertSet: false,
+      warning: 'Your alert isn’t confirmed yet',
+    });
+
+    await app.setOnline(true);
+    expect(app.fakes.widgetBridge.state.trip).toMatchObject({ isAlertSet: true, warning: null });
+  });
+
+  it('keeps the acknowledged deadline while an extension is queued', async () => {
+    const app = await createTripScenario();
+    await app.setOnline(false);
+
+    await app.services.currentTrip.extendBy(30);
+
+    expect(app.fakes.widgetBridge.state.trip).toMatchObject({
+      deadlineAtMs: getTimeMs('14:15'),
+      unsentKind: 'extend',
+    });
+  });
+
+  it('warns when the trip has no contact left', async () => {
+    const app = await createTripScenario();
+
+    app.api.updateTrip({ contacts: [] });
+    await flushPromises();
+
+    expect(app.fakes.widgetBridge.state.trip).toMatchObject({
+      isAlertSet: false,
+      warning: 'No one will be alerted',
+    });
+  });
+});
+
+describe('the Live Activity', () => {
+  it('restarts on foreground after the system has ended it', async () => {
+    const app = await createTripScenario();
+    await app.setForeground(false);
+    app.fakes.widgetBridge.setState({ isLiveActivityRunning: false });
+
+    await app.setForeground(true);
+
+    expect(app.fakes.widgetBridge.state.isLiveActivityRunning).toBe(true);
+  });
+
+  it('extends by 30 minutes through its link, also after a restart', async () => {
+    const app = await createTripScenario();
+    const secret = getLinkSecret(app);
+    await app.restart();
+
+    await app.services.currentTrip.extendFromLink(secret);
+
+    expect(app.getTrip().returnAtMs).toBe(getTimeMs('14:30'));
+  });
+
+  it('does not extend through an earlier trip’s link', async () => {
+    const app = await createTripScenario();
+    const secret = getLinkSecret(app);
+    await app.services.currentTrip.endTrip();
+    await app.startTrip();
+
+    expect(await app.services.currentTrip.extendFromLink(secret)).toMatchObject({
+      status: 'rejected',
+    });
+    expect(app.getTrip().requestedReturnAtMs).toBe(getTimeMs('14:00'));
+  });
+});
