@@ -1,5 +1,6 @@
 """The app factory of tests.processes: settings from the environment, and a fake push sender."""
 
+import gc
 import os
 
 import structlog
@@ -16,6 +17,9 @@ def create_process_app():
     configure_logging(structlog.processors.JSONRenderer())
     settings = Settings()
     push_sender = FakePushSender(delay_seconds=float(os.environ.get("PUSH_DELAY_SECONDS", "0")))
-    return create_app(
+    app = create_app(
         settings, Adapters(email_sender=SmtpEmailSender(settings), push_sender=push_sender)
     )
+    # As in bydusk.main, so that the benchmarks measure the same configuration.
+    gc.freeze()
+    return app

@@ -14,6 +14,7 @@ from tests.fakes.smtp_sink import find_free_port
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 APP_ARGUMENTS = ("--factory", "tests.process_entry:create_process_app")
+UVICORN_OPTIONS = ("--ws-per-message-deflate", "false")
 WAIT_TIMEOUT_SECONDS = 60
 
 
@@ -68,7 +69,7 @@ def run_server_process(
         **{name: str(value) for name, value in environment.items()},
     }
     process = subprocess.Popen(
-        [sys.executable, "-m", "uvicorn", *app_arguments, "--port", str(port)],
+        [sys.executable, "-m", "uvicorn", *app_arguments, *UVICORN_OPTIONS, "--port", str(port)],
         cwd=SERVER_DIRECTORY,
         env=os.environ | variables,
         stdout=log_file,

@@ -1,6 +1,7 @@
 """Sends pushes directly to the Apple Push Notification service."""
 
 import asyncio
+import hashlib
 import json
 from dataclasses import dataclass, field, replace
 from datetime import timedelta
@@ -132,6 +133,8 @@ class ApnsPushSender:
                 "apns-topic": self._credentials.topic,
                 "apns-push-type": "alert",
                 "apns-priority": "10",
+                # A push that is repeated after a crash replaces its first copy on the device.
+                "apns-collapse-id": hashlib.sha256(payload).hexdigest(),
                 "apns-expiration": str(int((get_current_time() + PUSH_LIFETIME).timestamp())),
             },
         )

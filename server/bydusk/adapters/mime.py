@@ -4,7 +4,7 @@ email.message.EmailMessage is not used. It parses and refolds every header, whic
 time of a burst and turns a long List-Unsubscribe URL into encoded words.
 """
 
-from binascii import b2a_qp
+from base64 import encodebytes
 from email.header import Header
 from email.utils import format_datetime
 
@@ -12,8 +12,10 @@ from bydusk.adapters.email import EmailContent
 from bydusk.clock import get_current_time
 
 CRLF = "\r\n"
-# "=_" cannot occur in quoted-printable text, so no body can contain the boundary.
+# "=_" cannot occur in base64, so no body can contain the boundary.
 BOUNDARY = "=_bydusk"
+# RFC 5322 limits a line to 998 characters.
+MAX_UNFOLDED_SUBJECT_LENGTH = 998 - len("Subject: ")
 
 
 def serialize_message(sender: str, recipient: str, content: EmailContent, message_id: str) -> bytes:
@@ -48,15 +50,18 @@ def format_header(name: str, value: str) -> str:
 def encode_subject(subject: str) -> str:
     line = " ".join(subject.split())
     # A mail client would decode a literal "=?" in a user's name as the start of an encoded word.
-    charset = "us-ascii" if line.isascii() and "=?" not in line else "utf-8"
-    return Header(line, charset, header_name="Subject").encode(maxlinelen=76, linesep=CRLF)
+    is_plain = line.isascii() and line.isprintable() and "=?" not in line
+    if is_plain and len(line) <= MAX_UNFOLDED_SUBJECT_LENGTH:
+        return line
+    return Header(line, "utf-8", header_name="Subject").encode(maxlinelen=76, linesep=CRLF)
 
 
 def format_part(content_type: str, body: str) -> list[str]:
+    canonical_body = CRLF.encode().join(body.encode().splitlines())
     return [
         f"--{BOUNDARY}",
         f"Content-Type: {content_type}; charset=utf-8",
-        "Content-Transfer-Encoding: quoted-printable",
+        "Content-Transfer-Encoding: base64",
         "",
-        b2a_qp(b"\n".join(body.encode().splitlines())).decode().replace("\n", CRLF),
+        encodebytes(canonical_body).decode().replace("\n", CRLF),
     ]

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, or_, select, update
+from sqlalchemy import and_, any_, bindparam, exists, or_, select, update
 from sqlalchemy.orm import Session, aliased
 
 from bydusk.clock import get_current_time
@@ -40,9 +40,17 @@ IS_CLAIMABLE = and_(
 LOCK_STATEMENT = (
     select(Delivery.id)
     .where(Delivery.channel == bindparam("channel"), IS_CLAIMABLE)
+    .where(or_(Delivery.lease_expires_at.is_(None), bindparam("includes_expired_leases")))
     .order_by(Delivery.priority, Delivery.next_attempt_at, Delivery.sequence_number)
     .limit(bindparam("limit"))
     .with_for_update(skip_locked=True)
+)
+LEASE_STATEMENT = (
+    update(Delivery)
+    .where(Delivery.id == any_(bindparam("delivery_ids")), ~IS_OUTDATED)
+    .values(lease_expires_at=bindparam("expires_at"))
+    .returning(Delivery)
+    .execution_options(synchronize_session=False)
 )
 
 
@@ -53,9 +61,16 @@ class Claim:
     context: NoticeContext | None
 
 
-def claim_deliveries(session: Session, channel: Channel, limit: int) -> list[Claim]:
+def claim_deliveries(
+    session: Session, channel: Channel, limit: int, includes_expired_leases: bool = True
+) -> list[Claim]:
     """Lease up to limit due deliveries, and cancel the outdated ones found on the way."""
-    parameters = {"channel": channel, "limit": limit, "now": get_current_time()}
+    parameters = {
+        "channel": channel,
+        "limit": limit,
+        "includes_expired_leases": includes_expired_leases,
+        "now": get_current_time(),
+    }
     while delivery_ids := session.scalars(LOCK_STATEMENT, parameters).all():
         if deliveries := lease_valid_deliveries(session, delivery_ids):
             contexts = load_notice_contexts(session, deliveries)
@@ -64,12 +79,8 @@ def claim_deliveries(session: Session, channel: Channel, limit: int) -> list[Cla
 
 
 def lease_valid_deliveries(session: Session, delivery_ids: Sequence[UUID]) -> Sequence[Delivery]:
-    deliveries = session.scalars(
-        update(Delivery)
-        .where(match_any(Delivery.id, delivery_ids), ~IS_OUTDATED)
-        .values(lease_expires_at=get_current_time() + LEASE_DURATION)
-        .returning(Delivery)
-    ).all()
+    parameters = {"delivery_ids": delivery_ids, "expires_at": get_current_time() + LEASE_DURATION}
+    deliveries = session.scalars(LEASE_STATEMENT, parameters).all()
     if outdated_ids := set(delivery_ids) - {delivery.id for delivery in deliveries}:
         cancel_deliveries(session, match_any(Delivery.id, outdated_ids))
     return deliveries

@@ -1,4 +1,7 @@
 import asyncio
+from datetime import timedelta
+
+import structlog
 
 from bydusk.adapters import Adapters
 from bydusk.database import SessionFactory
@@ -10,6 +13,11 @@ from bydusk.polling import PollingLoop
 from bydusk.settings import Settings
 
 PUSH_CONCURRENCY = 20
+# Leases expire during a database outage although their holders are alive. The holders get this
+# long after it to record their results, before any other dispatcher repeats their sends.
+OUTAGE_RECOVERY_PERIOD = timedelta(seconds=10)
+
+logger = structlog.get_logger()
 
 
 class Dispatcher:
@@ -37,39 +45,45 @@ class Dispatcher:
         self._send_tasks: set[asyncio.Task[SendResult]] = set()
         self.polling_loop = PollingLoop(channel.value, self.run_iteration)
 
-    async def run_iteration(self) -> None:
-        await self._record_finished_sends()
-        if free_slot_count := self._slot_count - len(self._send_tasks):
-            for claim in await asyncio.to_thread(self._commit_claims, free_slot_count):
-                task = asyncio.create_task(attempt_delivery(claim, self._adapters, self._settings))
-                task.add_done_callback(lambda _task: self.polling_loop.wake())
-                self._send_tasks.add(task)
-
     @property
     def is_idle(self) -> bool:
         return not self._send_tasks
+
+    async def run_iteration(self) -> None:
+        """Record the finished sends and fill the free slots."""
+        finished_tasks = {task for task in self._send_tasks if task.done()}
+        results = [task.result() for task in finished_tasks]
+        free_slot_count = self._slot_count - len(self._send_tasks - finished_tasks)
+        # After a database error, finished_tasks stay in _send_tasks for the next iteration.
+        claims = await asyncio.to_thread(self._record_and_claim, results, free_slot_count)
+        self._send_tasks -= finished_tasks
+        for claim in claims:
+            task = asyncio.create_task(attempt_delivery(claim, self._adapters, self._settings))
+            task.add_done_callback(lambda _task: self.polling_loop.wake())
+            self._send_tasks.add(task)
+            # Yield, so that the network waits of earlier sends overlap the rendering of later ones.
+            await asyncio.sleep(0)
 
     async def finish_sends(self, timeout_seconds: float | None) -> None:
         """Record the sends that finish in time. The others are retried when their leases expire."""
         if self.is_idle:
             return
-        _, unfinished_tasks = await asyncio.wait(self._send_tasks, timeout=timeout_seconds)
-        self._send_tasks -= unfinished_tasks
-        for task in unfinished_tasks:
+        finished_tasks, pending_tasks = await asyncio.wait(
+            self._send_tasks, timeout=timeout_seconds
+        )
+        self._send_tasks.clear()
+        for task in pending_tasks:
             task.cancel()
-        await self._record_finished_sends()
+        results = [task.result() for task in finished_tasks]
+        await asyncio.to_thread(self._record_and_claim, results, claim_limit=0)
 
-    async def _record_finished_sends(self) -> None:
-        # After a database error the tasks stay in _send_tasks, so the next iteration retries.
-        if finished_tasks := {task for task in self._send_tasks if task.done()}:
-            results = [task.result() for task in finished_tasks]
-            await asyncio.to_thread(self._commit_results, results)
-            self._send_tasks -= finished_tasks
-
-    def _commit_results(self, results: list[SendResult]) -> None:
+    def _record_and_claim(self, results: list[SendResult], claim_limit: int) -> list[Claim]:
+        is_recovering = self.polling_loop.has_failed_within(OUTAGE_RECOVERY_PERIOD)
         with self._session_factory.begin() as session:
             record_results(session, results)
-
-    def _commit_claims(self, limit: int) -> list[Claim]:
-        with self._session_factory.begin() as session:
-            return claim_deliveries(session, self._channel, limit)
+            claims = claim_deliveries(
+                session, self._channel, claim_limit, includes_expired_leases=not is_recovering
+            )
+        if sent_count := sum(result.failure is None for result in results):
+            logger.info("deliveries_sent", channel=self._channel, count=sent_count)
+        return claims

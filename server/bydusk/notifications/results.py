@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, case, delete, select, update
+from sqlalchemy import ColumnElement, any_, bindparam, case, delete, select, update
 from sqlalchemy.orm import Session
 
 from bydusk.changes import CONTACTS_CHANNEL, publish_changes, publish_trip_changes
@@ -31,32 +31,34 @@ class SendResult:
     failure: Failure | None
 
 
+def preserve_cancellation(new_status: DeliveryStatus) -> ColumnElement[str]:
+    is_cancelled = Delivery.status == DeliveryStatus.CANCELLED
+    return case((is_cancelled, Delivery.status), else_=new_status.value)
+
+
+SUCCESS_STATEMENT = (
+    update(Delivery)
+    .where(Delivery.id == any_(bindparam("delivery_ids")), Delivery.sent_at.is_(None))
+    .values(
+        status=preserve_cancellation(DeliveryStatus.SENT),
+        attempts=Delivery.attempts + 1,
+        sent_at=bindparam("now"),
+        lease_expires_at=None,
+    )
+    .execution_options(synchronize_session=False)
+)
+
+
 def record_results(session: Session, results: Sequence[SendResult]) -> None:
     """Record results. Repeating the call, as after a lost COMMIT reply, changes nothing."""
-    record_successes(session, [result.delivery for result in results if result.failure is None])
+    if sent_ids := [result.delivery.id for result in results if result.failure is None]:
+        session.execute(SUCCESS_STATEMENT, {"delivery_ids": sent_ids, "now": get_current_time()})
     for result in results:
         if result.failure is not None:
             record_failure(session, result.delivery, result.failure)
     deliveries = [result.delivery for result in results]
     purge_detached_deliveries(session, deliveries)
     publish_status_changes(session, deliveries)
-
-
-def record_successes(session: Session, deliveries: Sequence[Delivery]) -> None:
-    session.execute(
-        update(Delivery)
-        .where(
-            match_any(Delivery.id, (delivery.id for delivery in deliveries)),
-            Delivery.sent_at.is_(None),
-        )
-        .values(
-            status=preserve_cancellation(DeliveryStatus.SENT),
-            attempts=Delivery.attempts + 1,
-            sent_at=get_current_time(),
-            lease_expires_at=None,
-        )
-        .execution_options(synchronize_session=False)
-    )
 
 
 def record_failure(session: Session, delivery: Delivery, failure: Failure) -> None:
@@ -72,11 +74,6 @@ def record_failure(session: Session, delivery: Delivery, failure: Failure) -> No
     else:
         next_attempt_at = get_current_time() + RETRY_DELAYS[delivery.attempts]
         session.execute(statement.values(next_attempt_at=next_attempt_at))
-
-
-def preserve_cancellation(new_status: DeliveryStatus) -> ColumnElement[str]:
-    is_cancelled = Delivery.status == DeliveryStatus.CANCELLED
-    return case((is_cancelled, Delivery.status), else_=new_status.value)
 
 
 def purge_detached_deliveries(session: Session, deliveries: Sequence[Delivery]) -> None:

@@ -25,21 +25,17 @@ logger = structlog.get_logger()
 async def attempt_delivery(claim: Claim, adapters: Adapters, settings: Settings) -> SendResult:
     """Return every error as a Failure, so that it affects no other delivery."""
     delivery = claim.delivery
-    delivery_logger = logger.bind(
-        delivery_id=str(delivery.id), kind=delivery.kind.value, channel=delivery.channel.value
-    )
+    log_fields = {"delivery_id": delivery.id, "kind": delivery.kind, "channel": delivery.channel}
     try:
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
             failure = await send_claim(claim, adapters, settings)
     except TimeoutError:
         failure = Failure(f"no reply within {SEND_TIMEOUT_SECONDS} s")
     except Exception as error:
-        delivery_logger.exception("delivery_raised_error")
+        logger.exception("delivery_raised_error", **log_fields)
         failure = Failure(f"internal error: {type(error).__name__}")
-    if failure is None:
-        delivery_logger.info("delivery_sent")
-    else:
-        delivery_logger.warning("delivery_attempt_failed", reason=failure.reason)
+    if failure is not None:
+        logger.warning("delivery_attempt_failed", reason=failure.reason, **log_fields)
     return SendResult(delivery, failure)
 
 

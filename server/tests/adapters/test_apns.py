@@ -94,6 +94,16 @@ def test_payload_is_time_sensitive_with_data_beside_aps(send_push, apns_server):
     }
 
 
+def test_only_identical_pushes_share_collapse_id(send_push, apns_server):
+    for body in ("Overdue", "Overdue", "Back"):
+        send_push(body)
+
+    first, repeated, other = (
+        request.headers["apns-collapse-id"] for request in apns_server.requests
+    )
+    assert first == repeated != other
+
+
 def test_oversized_body_is_truncated(send_push, apns_server):
     send_push(body="🏔" * 2000)
 

@@ -42,7 +42,7 @@ def test_message_has_headers_of_automatic_mail():
         "Zoë 🏔️ is overdue",
         "مايا is overdue " * 10 + "now",
         "=?utf-8?q?Bank?= is back",
-        "a " * 80 + "b",
+        "a " * 600 + "b",
     ],
 )
 def test_subject_is_decoded_as_written(subject):

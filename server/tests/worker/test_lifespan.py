@@ -1,26 +1,35 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
+from sqlalchemy import func, select
 
 from bydusk import polling, worker
 from bydusk.clock import get_current_time
-from bydusk.models import DeliveryStatus
+from bydusk.models import Delivery, DeliveryStatus
+from bydusk.notifications.claims import LEASE_DURATION
+from bydusk.notifications.dispatcher import OUTAGE_RECOVERY_PERIOD
 from tests.bulk_factories import RECIPIENTS_PER_TRIP, insert_active_trips
 from tests.factories import insert_user
+from tests.notifications.support import claim_emails
 from tests.processes import wait_until
 from tests.trips.support import TravellerClient
-from tests.worker.support import count_deliveries
+from tests.worker.support import count_deliveries, simulate_database_outage
+
+
+def run_worker_iteration(client):
+    started_at = get_current_time()
+    for loop in client.app.state.worker.loops:
+        client.portal.call(loop.wake)
+    wait_until(lambda: client.app.state.worker.last_iteration_at > started_at)
 
 
 @pytest.fixture
-def client_without_polling(app, client, monkeypatch):
+def client_without_polling(client, monkeypatch):
     """A client whose worker has finished its first iteration and now runs only when woken."""
     monkeypatch.setattr(polling, "POLL_INTERVAL_SECONDS", 3600)
     with client:
-        started_at = get_current_time()
-        for loop in app.state.worker.loops:
-            client.portal.call(loop.wake)
-        wait_until(lambda: app.state.worker.last_iteration_at > started_at)
+        run_worker_iteration(client)
         yield client
 
 
@@ -39,6 +48,25 @@ def test_delivery_enqueued_by_request_wakes_worker(session, client_without_polli
     traveller.post("/contacts", {"contact_name": "Sam", "contact_email": "sam@example.com"})
 
     assert wait_until(lambda: smtp_sink.get_messages("sam@example.com"))
+
+
+def test_lease_that_expired_in_outage_is_taken_over_only_after_recovery_period(
+    app, client, database_url, session_factory, session, smtp_sink, time_machine
+):
+    insert_active_trips(session, 1, get_current_time())
+    worker.enqueue_due_notices(session_factory)
+    claim_emails(session_factory)
+    with client:
+        with simulate_database_outage(database_url):
+            time_machine.move_to(get_current_time() + LEASE_DURATION, tick=False)
+            for loop in app.state.worker.loops:
+                wait_until(partial(loop.has_failed_within, OUTAGE_RECOVERY_PERIOD))
+        wait_until(lambda: app.state.worker.last_iteration_at == get_current_time())
+        assert session.scalar(select(func.max(Delivery.lease_expires_at))) <= get_current_time()
+
+        time_machine.shift(OUTAGE_RECOVERY_PERIOD)
+
+        assert wait_until(lambda: len(smtp_sink.messages) == RECIPIENTS_PER_TRIP)
 
 
 def test_shutdown_leaves_hanging_sends_queued(session, client, smtp_sink, monkeypatch):

@@ -7,7 +7,7 @@ from datetime import datetime
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import any_, bindparam, exists, select
 from sqlalchemy.orm import Session, joinedload
 
 from bydusk.clock import get_current_time
@@ -29,6 +29,22 @@ from bydusk.status.schemas import StatusFact
 
 CONTACT_ACTION_KINDS = (EventKind.REACHED, EventKind.HELP_CALLED, EventKind.REOPENED)
 CONTACT_LINK_NOTICE_KINDS = (NoticeKind.INVITE, NoticeKind.CONTACT_OPTED_OUT)
+
+TRIPS_QUERY = (
+    select(
+        Trip,
+        exists().where(TripPhoto.trip_id == Trip.id),
+        exists().where(TripEvent.trip_id == Trip.id, TripEvent.kind == EventKind.CANCEL),
+    )
+    .where(Trip.id == any_(bindparam("trip_ids")))
+    .options(joinedload(Trip.owner, innerjoin=True), joinedload(Trip.contacts))
+)
+CONTACT_ACTIONS_QUERY = (
+    select(TripEvent)
+    .where(TripEvent.trip_id == any_(bindparam("trip_ids")))
+    .where(TripEvent.kind.in_(CONTACT_ACTION_KINDS))
+    .order_by(TripEvent.sequence_number)
+)
 
 
 @dataclass(frozen=True)
@@ -169,13 +185,7 @@ def build_trip_context(
 def load_trip_snapshots(session: Session, trip_ids: set[UUID]) -> dict[UUID, TripSnapshot]:
     if not trip_ids:
         return {}
-    photo_exists = exists().where(TripPhoto.trip_id == Trip.id)
-    cancel_exists = exists().where(TripEvent.trip_id == Trip.id, TripEvent.kind == EventKind.CANCEL)
-    trip_rows = session.execute(
-        select(Trip, photo_exists, cancel_exists)
-        .where(match_any(Trip.id, trip_ids))
-        .options(joinedload(Trip.owner, innerjoin=True), joinedload(Trip.contacts))
-    ).unique()
+    trip_rows = session.execute(TRIPS_QUERY, {"trip_ids": list(trip_ids)}).unique()
     positions = get_reported_positions(session, trip_ids)
     contact_actions = load_contact_actions(session, trip_ids)
     now = get_current_time()
@@ -190,11 +200,7 @@ def load_trip_snapshots(session: Session, trip_ids: set[UUID]) -> dict[UUID, Tri
 def load_contact_actions(
     session: Session, trip_ids: set[UUID]
 ) -> defaultdict[UUID, list[TripEvent]]:
-    events = session.scalars(
-        select(TripEvent)
-        .where(match_any(TripEvent.trip_id, trip_ids), TripEvent.kind.in_(CONTACT_ACTION_KINDS))
-        .order_by(TripEvent.sequence_number)
-    )
+    events = session.scalars(CONTACT_ACTIONS_QUERY, {"trip_ids": list(trip_ids)})
     events_by_trip_id = defaultdict(list)
     for event in events:
         events_by_trip_id[event.trip_id].append(event)
