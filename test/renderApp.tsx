@@ -22,7 +22,7 @@ export async function renderRoutes(services: TestServices['services'], initialUr
 
 export async function renderApp(initialUrl = '/', options?: TestServicesOptions) {
   // Enabled first, so that advanceTime also runs the timers of the services.
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: Date.now() });
   const testServices = await createTestServices(options);
   await renderRoutes(testServices.services, initialUrl);
   return testServices;

@@ -35,7 +35,7 @@ describeVariants((variant) => {
     await clickButton(page, /Edit/);
     await captureScreen(page, 'settings-name');
     await clickButton(page, 'Cancel');
-    await clickButton(page, 'How it works');
+    await clickButton(page, /^How it works/);
     await captureLongScreen(variant, page, 'settings-how-it-works');
     await clickButton(page, 'Got it');
 

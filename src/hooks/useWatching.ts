@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { SECOND_MS } from '@/constants/time';
+import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import type { PendingInvite, WatchingResponse } from '@/types/api.generated';
 import { summarizeTravellers, type TravellerSummary } from '@/utils/watchedTravellers';
 
@@ -16,7 +16,11 @@ export interface Watching {
 }
 
 export function useWatching(): Watching {
-  const query = useQuery(useServices().queries.watching());
+  const query = useQuery({
+    ...useServices().queries.watching(),
+    // Without a poll, a broken WebSocket would leave old data on screen with no warning.
+    refetchInterval: ({ state }) => (state.data?.travellers.length ? MINUTE_MS : false),
+  });
   const nowMs = useCurrentTime(CLOCK_INTERVAL_MS);
   return {
     query,

@@ -58,11 +58,9 @@ export function formatForecastDate(brief: WeatherBrief): string {
 
 /** Days from the current date in brief.time_zone to brief.date: 1 for a current brief. */
 export function getForecastDayOffset(brief: WeatherBrief, nowMs: number): number {
-  const parts = new Intl.DateTimeFormat('en-US', { timeZone: brief.time_zone }).formatToParts(
-    nowMs,
-  );
-  const getPart = (type: string): number => Number(parts.find((part) => part.type === type)?.value);
-  const todayMs = Date.UTC(getPart('year'), getPart('month') - 1, getPart('day'));
+  const format = new Intl.DateTimeFormat('en-US', { timeZone: brief.time_zone });
+  const [month, day, year] = format.format(nowMs).split('/');
+  const todayMs = Date.UTC(Number(year), Number(month) - 1, Number(day));
   return (Date.parse(brief.date) - todayMs) / DAY_MS;
 }
 

@@ -26,7 +26,7 @@ export default function SignInScreen(): ReactElement {
   return (
     <ScrollView bounces={false} className="flex-1 bg-ridge-near" contentContainerClassName="grow">
       <LightStatusBar />
-      <View className="min-h-48 grow gap-4 px-6 pb-4" style={{ paddingTop: insets.top + 16 }}>
+      <View className="min-h-52 grow gap-4 px-6 pb-4" style={{ paddingTop: insets.top + 16 }}>
         <DuskScene />
         <Wordmark />
         {signIn.isError && <Banner tone="danger" title={ERROR_MESSAGE} />}

@@ -1,11 +1,10 @@
 import Constants from 'expo-constants';
-import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 
 import { OfflineBanner } from '@/components/query/OfflineBanner';
 import { DeleteAccountSheet } from '@/components/settings/DeleteAccountSheet';
-import { HowItWorksSheet } from '@/components/settings/HowItWorksSheet';
+import { HowItWorksRow } from '@/components/settings/HowItWorksRow';
 import { PermissionSettings } from '@/components/settings/PermissionSettings';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SignOutSheet } from '@/components/settings/SignOutSheet';
@@ -19,7 +18,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 
-type SheetName = 'howItWorks' | 'signOut' | 'deleteAccount';
+type SheetName = 'signOut' | 'deleteAccount';
 
 export default function SettingsScreen(): ReactElement {
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
@@ -35,11 +34,7 @@ export default function SettingsScreen(): ReactElement {
         <PermissionSettings />
         <Section title="Help and account">
           <RowGroup>
-            <Row
-              title="How it works"
-              leading={<IconCircle icon={Info} />}
-              onPress={() => setOpenSheet('howItWorks')}
-            />
+            <HowItWorksRow />
             <Row
               title="Sign out"
               leading={<IconCircle icon={LogOut} />}
@@ -57,7 +52,6 @@ export default function SettingsScreen(): ReactElement {
           Bydusk {Constants.expoConfig?.version}
         </Text>
       </ScreenContent>
-      {openSheet === 'howItWorks' && <HowItWorksSheet onClose={closeSheet} />}
       {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
       {openSheet === 'deleteAccount' && <DeleteAccountSheet onClose={closeSheet} />}
     </Screen>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Divider } from '@/components/ui/Card';
@@ -26,16 +26,18 @@ export const HistoryRow = memo(function HistoryRow({
   isLast,
   onDelete,
 }: HistoryRowProps): ReactElement {
+  const [isSwiping, setIsSwiping] = useState(false);
   const outcome = describeTripOutcome(trip);
   const cornerClasses = `${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`;
 
   return (
     <View className={`overflow-hidden ${cornerClasses}`}>
-      <SwipeToDelete label="Delete" onSwipe={() => onDelete(trip)}>
+      <SwipeToDelete label="Delete" onSwipe={() => onDelete(trip)} onSwipingChange={setIsSwiping}>
         <View className="bg-surface px-4">
           {!isFirst && <Divider />}
           <Touchable
             className="flex-row items-center gap-3 py-3.5"
+            disabled={isSwiping}
             onPress={() => router.navigate(`/past-trips/${trip.id}`)}
           >
             <OutcomeIcon outcome={outcome} />

@@ -12,6 +12,13 @@ import type { TripResponse } from '@/types/api.generated';
 import { formatInstant } from '@/utils/format';
 import { describeTripOutcome, formatTripDuration, getTripTitle } from '@/utils/tripHistory';
 
+const FULL_DATE_OPTIONS = {
+  weekday: 'long',
+  day: 'numeric',
+  month: 'long',
+  year: 'numeric',
+} as const;
+
 export function TripOverviewCard({ trip }: { trip: TripResponse }): ReactElement {
   const trackQuery = useQuery(useServices().queries.track(trip.id));
   const durationLabel = formatTripDuration(trip);
@@ -29,7 +36,7 @@ export function TripOverviewCard({ trip }: { trip: TripResponse }): ReactElement
             {getTripTitle(trip)}
           </Text>
           <Text color="secondary">
-            {formatInstant(trip.started_at, { dateStyle: 'full', timeZone: trip.time_zone })}
+            {formatInstant(trip.started_at, { ...FULL_DATE_OPTIONS, timeZone: trip.time_zone })}
           </Text>
           {trip.last_position === null && <Text color="secondary">No position reported</Text>}
         </View>

@@ -3,7 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DuskScene } from '@/components/ui/DuskScene';
+import { DuskScene, RidgeSpacer } from '@/components/ui/DuskScene';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { MINUTE_MS } from '@/constants/time';
@@ -38,8 +38,7 @@ export function HomeHero(): ReactElement {
           onPress={() => router.navigate('/settings')}
         />
       </View>
-      {/* Reserves the height of the ridges. */}
-      <View className="aspect-[39/14] w-full" />
+      <RidgeSpacer />
     </View>
   );
 }

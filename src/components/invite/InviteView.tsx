@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { OfflineBanner } from '@/components/query/OfflineBanner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { DuskScene } from '@/components/ui/DuskScene';
+import { DuskScene, RidgeSpacer } from '@/components/ui/DuskScene';
 import { HeroHeader, HeroTitle } from '@/components/ui/HeroHeader';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { IconList, type IconListItem } from '@/components/ui/IconList';
@@ -59,10 +59,11 @@ export function InviteView({ token, invite, onRefresh }: InviteViewProps): React
       header={<HeroHeader />}
       hero={
         <>
-          <HeroTitle {...describeInvite(invite)} />
-          <View className="aspect-[5/2] w-full">
+          <View className="absolute inset-x-0 bottom-0 h-52">
             <DuskScene />
           </View>
+          <HeroTitle {...describeInvite(invite)} />
+          <RidgeSpacer />
         </>
       }
       onRefresh={onRefresh}
@@ -81,6 +82,7 @@ export function InviteView({ token, invite, onRefresh }: InviteViewProps): React
         ) : (
           <InviteButtons token={token} acceptLabel={acceptLabel} canDecline={isPending} />
         )}
+        {isAccepted && <OptOutButton token={token} travellerName={invite.traveller_name} />}
       </Card>
       <OfflineBanner />
       {isAccepted && acceptLabel === null && <AlertChannelBanner />}
@@ -89,7 +91,6 @@ export function InviteView({ token, invite, onRefresh }: InviteViewProps): React
           <IconList items={ROLE_ITEMS} />
         </TitledCard>
       )}
-      {isAccepted && <OptOutButton token={token} travellerName={invite.traveller_name} />}
     </HeroScreen>
   );
 }

@@ -19,7 +19,7 @@ export function ExpandableMap(props: ExpandableMapProps): ReactElement {
   const collapseMap = (): void => setIsExpanded(false);
 
   return (
-    <View className="h-48 overflow-hidden rounded-t-card">
+    <View className="h-44 overflow-hidden rounded-t-card">
       <TripMap {...props} />
       <View className="absolute right-2 top-2">
         <IconButton

@@ -19,7 +19,13 @@ function openDownload(url: string): void {
   Linking.openURL(url).catch(() => showToast('Couldn’t open the download', 'danger'));
 }
 
-export function DispatcherCard({ status }: { status: StatusResponse }): ReactElement | null {
+interface DispatcherCardProps {
+  status: StatusResponse;
+  /** The formatted time of the last update, if the ages in the facts have stopped counting. */
+  staleSince?: string;
+}
+
+export function DispatcherCard({ status, staleSince }: DispatcherCardProps): ReactElement | null {
   const services = useServices();
   const { dispatcher_facts: facts, gpx_path: gpxPath } = status;
   if (facts.length === 0) return null;
@@ -33,6 +39,11 @@ export function DispatcherCard({ status }: { status: StatusResponse }): ReactEle
           : 'Only if you ever need to call emergency services.'
       }
     >
+      {staleSince !== undefined && (
+        <Text variant="bodyStrong" color="warning-text">
+          As of {staleSince}. Read out the times, not how long ago they were.
+        </Text>
+      )}
       <FactList facts={facts} />
       <View className="gap-2 rounded-chip bg-muted p-3">
         <Text variant="bodyStrong" role="heading">

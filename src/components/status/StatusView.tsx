@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { AccessibilityInfo, View, type ScrollView } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { FactList } from '@/components/ui/FactList';
@@ -46,6 +46,16 @@ export function StatusView({
   onRefresh,
 }: StatusViewProps): ReactElement {
   const services = useServices();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isDisconnected = connection === 'disconnected';
+  const updateTime = formatTimeWithDay(status.generated_at, nowMs);
+
+  const revealHeadline = useEffectEvent(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    AccessibilityInfo.announceForAccessibility(status.headline);
+  });
+  useEffect(() => revealHeadline(), [status.severity]);
+
   return (
     <HeroScreen
       heroColor={HERO_COLORS[status.severity]}
@@ -56,19 +66,20 @@ export function StatusView({
         </View>
       }
       onRefresh={onRefresh}
+      scrollViewRef={scrollViewRef}
       hasBottomInset
     >
-      {connection === 'disconnected' && (
+      {isDisconnected && (
         <Banner
           tone="warning"
           icon={CloudOff}
           title="This may be out of date"
-          message={`Last updated at ${formatTimeWithDay(status.generated_at, nowMs)}. Reconnecting…`}
+          message={`Last updated at ${updateTime}. Reconnecting…`}
         />
       )}
       <NextStepsCard token={token} status={status} />
       <PositionCard status={status} nowMs={nowMs} />
-      <DispatcherCard status={status} />
+      <DispatcherCard status={status} staleSince={isDisconnected ? updateTime : undefined} />
       {status.photo_path !== null && (
         <PhotoCard source={{ uri: services.status.getFileUrl(status.photo_path) }} />
       )}

@@ -59,3 +59,8 @@ export function DuskScene(): ReactElement {
     </View>
   );
 }
+
+/** Keeps the content of a DuskScene's parent above the ridges. */
+export function RidgeSpacer(): ReactElement {
+  return <View className="w-full" style={{ aspectRatio: RIDGES_WIDTH / RIDGES_HEIGHT }} />;
+}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +17,7 @@ interface HeroScreenProps {
   onRefresh: () => Promise<unknown>;
   /** Set it if no tab bar is below the content. */
   hasBottomInset?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -26,6 +27,7 @@ export function HeroScreen({
   hero,
   onRefresh,
   hasBottomInset = false,
+  scrollViewRef,
   children,
 }: HeroScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -38,6 +40,7 @@ export function HeroScreen({
       <View className="absolute inset-x-0 top-0 h-1/2" style={heroFill} />
       {header}
       <ScrollView
+        ref={scrollViewRef}
         className="flex-1"
         contentContainerClassName="grow bg-background"
         // A Sheet among the children is in this view's responder chain.

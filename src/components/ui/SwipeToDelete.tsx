@@ -12,16 +12,25 @@ interface SwipeToDeleteProps {
   label: string;
   /** Called after a left swipe, to ask for confirmation. The row then closes. */
   onSwipe: () => void;
+  /** Lets a pressable row ignore the release that ends a drag. */
+  onSwipingChange?: (isSwiping: boolean) => void;
   /** Must be opaque, and must offer the same action without a gesture. */
   children: ReactNode;
 }
 
-export function SwipeToDelete({ label, onSwipe, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  label,
+  onSwipe,
+  onSwipingChange,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
   return (
     <Swipeable
       ref={swipeable}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => onSwipingChange?.(true)}
+      onSwipeableClose={() => onSwipingChange?.(false)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
         onSwipe();

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { GettingStarted } from '@/components/home/GettingStarted';
 import { HomeFeed } from '@/components/home/HomeFeed';
 import { HomeHero } from '@/components/home/HomeHero';
 import { PermissionBanners } from '@/components/permissions/PermissionBanners';
@@ -24,6 +25,7 @@ export default function HomeScreen(): ReactElement {
       {trip === null && <OfflineBanner />}
       <PermissionBanners />
       <HomeFeed />
+      <GettingStarted />
     </HeroScreen>
   );
 }

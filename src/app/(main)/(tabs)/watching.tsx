@@ -38,7 +38,6 @@ export default function WatchingScreen(): ReactElement {
                 message="When someone adds you as their contact, they show here. Invited by email? Accept there, then tap “Open in the app”."
                 action={{
                   label: 'Offer to be a contact',
-                  variant: 'tinted',
                   onPress: () => void system.shareText(OFFER_TEXT),
                 }}
               />

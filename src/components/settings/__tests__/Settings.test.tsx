@@ -67,7 +67,7 @@ it('opens the system settings for a refused permission', async () => {
 
 it('states the limits in "How it works"', async () => {
   await renderApp('/settings');
-  await pressButton('How it works');
+  await pressButton(/^How it works/);
   expect(screen.getByText('Notices can fail')).toBeOnTheScreen();
   expect(screen.getByText('Positions can be hours old')).toBeOnTheScreen();
   expect(screen.getByText('Bydusk never calls anyone')).toBeOnTheScreen();

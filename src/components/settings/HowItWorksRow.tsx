@@ -1,13 +1,16 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Footprints from 'lucide-react-native/icons/footprints';
+import Info from 'lucide-react-native/icons/info';
 import MailX from 'lucide-react-native/icons/mail-x';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Signal from 'lucide-react-native/icons/signal';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { IconCircle } from '@/components/ui/Icon';
 import { IconList, type IconListItem } from '@/components/ui/IconList';
+import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 
@@ -47,17 +50,30 @@ const LIMITS: IconListItem[] = [
   },
 ];
 
-export function HowItWorksSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function HowItWorksRow(): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+
   return (
-    <Sheet
-      title="How it works"
-      onClose={onClose}
-      footer={<Button label="Got it" variant="tinted" onPress={onClose} />}
-    >
-      <IconList items={STEPS} />
-      <Section title="Know the limits">
-        <IconList items={LIMITS} tone="warning" />
-      </Section>
-    </Sheet>
+    <>
+      <Row
+        title="How it works"
+        subtitle="What Bydusk can and can’t do"
+        leading={<IconCircle icon={Info} />}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet
+          title="How it works"
+          onClose={closeSheet}
+          footer={<Button label="Got it" variant="tinted" onPress={closeSheet} />}
+        >
+          <IconList items={STEPS} />
+          <Section title="Know the limits">
+            <IconList items={LIMITS} tone="warning" />
+          </Section>
+        </Sheet>
+      )}
+    </>
   );
 }
