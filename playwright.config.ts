@@ -28,6 +28,7 @@ export default defineConfig({
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.capture.ts', timeout: 600_000 },
+    { name: 'benchmarks', testMatch: '*.bench.ts', timeout: 900_000 },
   ],
   webServer: PREVIEW_URL
     ? undefined

@@ -60,3 +60,8 @@ body textarea {
     margin: 6px 6px 0 0;
   }
 }
+
+/* react-native-web ignores thumbColor while a Switch is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}

@@ -29,7 +29,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      className={`active:opacity-80 motion-safe:active:scale-pressed ${className}`}
+      className={`active:opacity-80 active:scale-pressed ${className}`}
       onPress={handlePress}
       {...props}
     />
