@@ -67,11 +67,11 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
-        first_error = error.errors()[0]
         # A malformed id or token gets the same response as an unknown one.
-        if first_error["loc"][0] == "path":
+        if any(detail["loc"][0] == "path" for detail in error.errors()):
             return create_status_response(request, 404)
-        body = ErrorResponse(code="invalid_input", message=format_validation_error(first_error))
+        message = format_validation_error(error.errors()[0])
+        body = ErrorResponse(code="invalid_input", message=message)
         return create_error_response(request, 422, body)
 
     @app.exception_handler(HTTPException)

@@ -83,6 +83,8 @@ class AccessLogMiddleware:
             nonlocal status_code
             if message["type"] == "websocket.accept":
                 status_code = 101
+            elif message["type"] == "websocket.close" and status_code != 101:
+                status_code = 403
             elif "status" in message:
                 status_code = message["status"]
             await send(message)

@@ -1,5 +1,6 @@
 """Configuration. Each field is read from the variable env_prefix + name, in upper case."""
 
+import base64
 from typing import Annotated
 from urllib.parse import urlsplit
 
@@ -32,6 +33,12 @@ def normalize_private_key(private_key: SecretStr) -> SecretStr:
     return SecretStr(pem)
 
 
+def validate_base64_secret(secret: SecretStr) -> SecretStr:
+    base64.b64decode(secret.get_secret_value(), altchars="-_", validate=True)
+    return secret
+
+
+Base64Secret = Annotated[SecretStr, AfterValidator(validate_base64_secret)]
 BaseUrl = Annotated[str, AfterValidator(normalize_base_url)]
 DatabaseUrl = Annotated[str, AfterValidator(validate_database_url)]
 PrivateKey = Annotated[SecretStr, AfterValidator(normalize_private_key)]
@@ -51,7 +58,7 @@ class Settings(EnvironmentSettings):
     secret_key: SecretStr = Field(min_length=32)
     smtp_connection_count: PositiveInt = 10
     google_maps_static_key: str | None = None
-    google_maps_signing_secret: SecretStr | None = None
+    google_maps_signing_secret: Base64Secret | None = None
 
 
 class AppleSettings(EnvironmentSettings):

@@ -1,6 +1,7 @@
 """Runs the server with test logins, after creating, migrating and seeding its database."""
 
 import argparse
+import gc
 import signal
 from contextlib import ExitStack
 
@@ -46,8 +47,12 @@ def run_server(settings: DevSettings) -> None:
     configure_logging(structlog.dev.ConsoleRenderer(colors=False))
     # Allows addresses under the reserved .test domain.
     email_validator.TEST_ENVIRONMENT = True
+    app = create_dev_app(settings)
+    gc.freeze()
     address = ListenSettings()
-    uvicorn.run(create_dev_app(settings), host=address.host, port=address.port, log_config=None)
+    uvicorn.run(
+        app, host=address.host, port=address.port, log_config=None, ws_per_message_deflate=False
+    )
 
 
 def main() -> None:

@@ -2,6 +2,7 @@ pytest_plugins = [
     "tests.fixtures.app",
     "tests.fixtures.database",
     "tests.fixtures.delivery",
+    "tests.fixtures.identity",
     "tests.fixtures.trip_scenario",
     "tests.fixtures.users",
 ]

@@ -1,6 +1,5 @@
 from dataclasses import replace
 
-import httpx
 import pytest
 
 from bydusk.adapters.apple import AppleIdentityProvider
@@ -12,22 +11,11 @@ from tests.fakes.identity_server import (
     APPLE_KEY_ID,
     APPLE_TEAM_ID,
     GOOGLE_CLIENT_ID,
-    FakeIdentityServer,
 )
 
 
 @pytest.fixture
-def identity_server(token_signer):
-    return FakeIdentityServer(token_signer)
-
-
-@pytest.fixture
-def http_client(identity_server):
-    return httpx.AsyncClient(transport=httpx.MockTransport(identity_server.handle_request))
-
-
-@pytest.fixture
-def adapters(adapters, settings, identity_server, http_client):
+def adapters(adapters, settings, identity_server, identity_http_client):
     """The production identity adapters, connected to identity_server."""
     apple_settings = AppleSettings(
         client_id=APPLE_CLIENT_ID,
@@ -37,8 +25,10 @@ def adapters(adapters, settings, identity_server, http_client):
     )
     google_settings = GoogleSettings(client_id=GOOGLE_CLIENT_ID)
     identity_providers = {
-        ProviderName.APPLE: AppleIdentityProvider(http_client, apple_settings, settings.public_url),
-        ProviderName.GOOGLE: GoogleIdentityProvider(http_client, google_settings),
+        ProviderName.APPLE: AppleIdentityProvider(
+            identity_http_client, apple_settings, settings.public_url
+        ),
+        ProviderName.GOOGLE: GoogleIdentityProvider(identity_http_client, google_settings),
     }
     return replace(adapters, identity_providers=identity_providers)
 

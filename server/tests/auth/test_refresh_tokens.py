@@ -87,14 +87,14 @@ def test_code_exchange_failure_returns_503(post_session, identity_server, failur
 
 
 def test_no_database_connection_is_held_during_provider_requests(
-    app, client, http_client, post_session
+    app, client, identity_http_client, post_session
 ):
     connection_counts = []
 
     async def record_connection_count(_request):
         connection_counts.append(app.state.engine.pool.checkedout())
 
-    http_client.event_hooks["request"].append(record_connection_count)
+    identity_http_client.event_hooks["request"].append(record_connection_count)
 
     delete_account(client, post_session(fields=APPLE_FIELDS))
 

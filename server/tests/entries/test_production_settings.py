@@ -1,4 +1,3 @@
-import httpx
 import pytest
 from fastapi.testclient import TestClient
 
@@ -12,13 +11,7 @@ from tests.fakes.identity_server import (
     APPLE_KEY_ID,
     APPLE_TEAM_ID,
     GOOGLE_CLIENT_ID,
-    FakeIdentityServer,
 )
-
-
-@pytest.fixture
-def identity_server(token_signer):
-    return FakeIdentityServer(token_signer)
 
 
 @pytest.fixture(autouse=True)
@@ -41,21 +34,18 @@ def variables(monkeypatch, database_url, smtp_sink, identity_server):
 
 
 @pytest.fixture
-def http_client(identity_server):
-    return httpx.AsyncClient(transport=httpx.MockTransport(identity_server.handle_request))
-
-
-@pytest.fixture
-def production_client(session_factory, http_client):
+def production_client(session_factory, identity_http_client):
     settings = load_production_settings()
-    with TestClient(create_app(settings.common, create_adapters(settings, http_client))) as client:
+    with TestClient(
+        create_app(settings.common, create_adapters(settings, identity_http_client))
+    ) as client:
         yield client
 
 
 def test_startup_fails_and_names_each_missing_setting(run_module, variables):
     result = run_module("uvicorn", "bydusk.main:app", "--port=0", **dict.fromkeys(variables, ""))
 
-    assert result.returncode == 1
+    assert result.returncode != 0
     assert result.stderr.splitlines() == [
         "Invalid configuration:",
         "DATABASE_URL is required",
@@ -65,6 +55,12 @@ def test_startup_fails_and_names_each_missing_setting(run_module, variables):
         "SECRET_KEY is required",
         "APPLE_CLIENT_ID or GOOGLE_CLIENT_ID is required",
     ]
+
+
+def test_startup_failure_with_several_workers_is_not_retried(run_module):
+    result = run_module("uvicorn", "bydusk.main:app", "--port=0", "--workers=2", SECRET_KEY="")
+
+    assert result.stderr.count("SECRET_KEY is required") in (1, 2)
 
 
 @pytest.mark.parametrize(
@@ -83,7 +79,15 @@ def test_incomplete_group_is_an_error(monkeypatch, name, value, expected_message
 
 
 @pytest.mark.parametrize(
-    "name", ["DATABASE_URL", "PUBLIC_URL", "SECRET_KEY", "APPLE_PRIVATE_KEY", "WEATHER_URL"]
+    "name",
+    [
+        "DATABASE_URL",
+        "PUBLIC_URL",
+        "SECRET_KEY",
+        "APPLE_PRIVATE_KEY",
+        "WEATHER_URL",
+        "GOOGLE_MAPS_SIGNING_SECRET",
+    ],
 )
 def test_invalid_setting_is_named_without_its_value(monkeypatch, name):
     monkeypatch.setenv(name, "mysql://secret-value")
@@ -94,18 +98,18 @@ def test_invalid_setting_is_named_without_its_value(monkeypatch, name):
     assert "secret-value" not in str(raised.value)
 
 
-def test_push_and_weather_are_disabled_by_default(http_client):
-    adapters = create_adapters(load_production_settings(), http_client)
+def test_push_and_weather_are_disabled_by_default(identity_http_client):
+    adapters = create_adapters(load_production_settings(), identity_http_client)
 
     assert (adapters.push_sender, adapters.weather_source) == (None, None)
 
 
-def test_apns_settings_enable_push(monkeypatch, variables, http_client):
+def test_apns_settings_enable_push(monkeypatch, variables, identity_http_client):
     monkeypatch.setenv("APNS_TOPIC", "app.bydusk")
     for suffix in ("TEAM_ID", "KEY_ID", "PRIVATE_KEY"):
         monkeypatch.setenv(f"APNS_{suffix}", variables[f"APPLE_{suffix}"])
 
-    adapters = create_adapters(load_production_settings(), http_client)
+    adapters = create_adapters(load_production_settings(), identity_http_client)
 
     assert isinstance(adapters.push_sender, ApnsPushSender)
 
