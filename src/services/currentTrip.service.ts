@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/constants/time';
-import { MAX_TRIP_LEAD_MS, QUICK_EXTENSION_MINUTES } from '@/constants/trip';
+import { MAX_TRIP_LEAD_MS, MIN_TRIP_LEAD_MS, QUICK_EXTENSION_MINUTES } from '@/constants/trip';
 import type { CommandOutcome, CurrentTrip, TripPlan } from '@/types/trip';
 
 import type { ServiceContext } from './context';
@@ -52,14 +52,21 @@ export function createCurrentTripService(
 
   async function startTrip({ contacts, photoUri, ...fields }: TripPlan): Promise<CommandOutcome> {
     if (getCurrentTrip()?.isInProgress) return buildRejection('You already have a trip running.');
+    // Offline, the server's rejection would arrive only after the traveller has left.
+    const startedAt = new Date();
+    if (Date.parse(fields.return_at) - startedAt.getTime() < MIN_TRIP_LEAD_MS) {
+      return buildRejection('Pick a return time at least 15 minutes from now.');
+    }
+    const timeZone = adapters.system.getTimeZone();
     const tripId = adapters.system.createUuid();
     const submission = sync.submitCommand(tripId, {
       kind: 'start',
       body: {
         ...fields,
         id: tripId,
-        started_at: new Date().toISOString(),
-        time_zone: adapters.system.getTimeZone(),
+        started_at: startedAt.toISOString(),
+        // A phone can report a fixed offset such as GMT+02:00, which the server rejects.
+        time_zone: timeZone.includes('/') ? timeZone : 'UTC',
         contact_link_ids: contacts.map((contact) => contact.id),
       },
       contacts: contacts.map(({ id, contact_name, channels }) => ({

@@ -68,16 +68,15 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
     ]);
   }
 
-  /** The queues go first: on a weak signal, other requests compete for the same bandwidth. */
-  async function synchronize(): Promise<void> {
-    await sync.restartFlush();
+  /** Runs after a flush, because on a weak signal these requests would compete with the queues. */
+  async function refreshAccountData(): Promise<void> {
     if (!stores.device.getState().isForeground) return;
     await Promise.all([session.refreshSession(), queryCache.prefetch()]);
   }
 
   function handleAppOpen(): void {
     if (stores.device.getState().isForeground) sync.deferOverdueStart();
-    void synchronize();
+    void sync.restartFlush().then(refreshAccountData);
   }
 
   function handleTokenChange(token: string | null): void {
@@ -95,7 +94,9 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
     }
     // The deferral's timer does not run in the background, and no one is there to answer.
     if (!device.isForeground) sync.cancelStartDeferral();
-    if (device.isOnline && !previous.isOnline) void synchronize();
+    if (device.isOnline && !previous.isOnline) {
+      void sync.flushAfterReconnect().then(refreshAccountData);
+    }
   }
 
   function handleRecordChange({ openTrip, snapshot }: TripRecord, previous: TripRecord): void {

@@ -9,7 +9,9 @@ export const POSITION_KEY_PREFIX = 'positions/';
 // Recording a position rewrites one chunk, so its cost does not depend on the backlog.
 const CHUNK_SIZE = 50;
 const CHUNKS_PER_BATCH = 10;
-const MAX_TRACK_POINT_COUNT = 300;
+// The track grows to MAX_TRACK_POINT_COUNT and is then sampled again from the chunks.
+const SAMPLED_TRACK_POINT_COUNT = 300;
+const MAX_TRACK_POINT_COUNT = 400;
 
 /** Consecutive positions of one trip, oldest first. Only a trip's last chunk can be partial. */
 export interface PositionChunk {
@@ -22,6 +24,7 @@ export interface PositionChunk {
 
 export interface PositionQueue {
   setChunks(chunks: PositionChunk[]): void;
+  /** `tripId` must be the open trip's. */
   enqueuePosition(tripId: string, position: PositionReport): Promise<void>;
   hasUnsentPositions(): boolean;
   /** Uploads batches, newest first, until none is left. Rejects at a retryable failure. */
@@ -36,7 +39,7 @@ const countUnsent = (chunk: PositionChunk): number => chunk.positions.length - c
 /** Evenly spaced positions of one trip's chunks, ending with the newest. */
 function sampleTrack(chunks: PositionChunk[]): PositionReport[] {
   const positionCount = chunks.reduce((count, chunk) => count + chunk.positions.length, 0);
-  const stride = Math.ceil(positionCount / MAX_TRACK_POINT_COUNT);
+  const stride = Math.ceil(positionCount / SAMPLED_TRACK_POINT_COUNT);
   const track: PositionReport[] = [];
   for (let index = positionCount - 1; index >= 0; index -= stride) {
     const position = chunks[Math.floor(index / CHUNK_SIZE)]?.positions[index % CHUNK_SIZE];
@@ -58,6 +61,16 @@ export function createPositionQueue(context: ServiceContext): PositionQueue {
       track,
       lastRecordedPosition: track.at(-1) ?? null,
       unsentCount: tripChunks.reduce((count, chunk) => count + countUnsent(chunk), 0),
+    });
+  }
+
+  function appendToTrack(position: PositionReport): void {
+    const { track, unsentCount } = stores.tracking.getState();
+    if (track.length >= MAX_TRACK_POINT_COUNT) return publishTrack();
+    stores.tracking.setState({
+      track: track.concat(position),
+      lastRecordedPosition: position,
+      unsentCount: unsentCount + 1,
     });
   }
 
@@ -109,7 +122,7 @@ export function createPositionQueue(context: ServiceContext): PositionQueue {
         chunks.push(chunk);
       }
       chunk.positions.push(position);
-      publishTrack();
+      appendToTrack(position);
       return saveUserValue(context, getChunkName(chunk), chunk);
     },
     hasUnsentPositions: () => getNewestUnsentChunk() !== undefined,

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { SECOND_MS } from '@/constants/time';
 import { planReminders, REMINDER_ID_PREFIX } from '@/utils/reminderPlan';
 import { createSerialTask, type SerialTask } from '@/utils/serialTask';
@@ -10,7 +12,7 @@ const MIN_SCHEDULE_OFFSET_MS = SECOND_MS;
 /** Returns a task that makes the system's notifications match the current trip's reminders. */
 export function createReminderTask({ adapters, stores, reportError }: ServiceContext): SerialTask {
   const { notifier, system } = adapters;
-  let appliedInputs: string | null = null;
+  let appliedInputs: unknown[] | null = null;
 
   return createSerialTask(async () => {
     const { user } = stores.session.getState();
@@ -19,14 +21,15 @@ export function createReminderTask({ adapters, stores, reportError }: ServiceCon
       appliedInputs = null;
       return;
     }
-    const reminders = planReminders(stores.currentTrip.getState().trip, user.reminder_leads_min);
+    const { trip } = stores.currentTrip.getState();
     const permission = stores.permissions.getState().notifications;
     // iOS stores a trigger as a wall-clock time, so a new time zone requires rescheduling.
-    const inputs = JSON.stringify([reminders, permission, system.getTimeZone()]);
-    if (inputs === appliedInputs) return;
+    const inputs = [trip, user.reminder_leads_min, permission, system.getTimeZone()];
+    if (shallow(inputs, appliedInputs)) return;
     appliedInputs = null;
 
     // The plan includes past reminders, so a delayed inexact alarm is not cancelled.
+    const reminders = planReminders(trip, user.reminder_leads_min);
     const plannedIds = new Set(reminders.map(({ notification }) => notification.id));
     const existingIds = await Promise.all([notifier.getScheduledIds(), notifier.getDisplayedIds()]);
     const obsoleteIds = existingIds

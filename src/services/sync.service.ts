@@ -1,10 +1,11 @@
 import { ACTIVE_TRIP_PATH } from '@/constants/paths';
-import { MINUTE_MS } from '@/constants/time';
+import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { CONFIRMATION_TIMEOUT_MS } from '@/constants/trip';
 import type { CommandOutcome, CommandPayload } from '@/types/trip';
 import { createSerialTask } from '@/utils/serialTask';
 import { createTimer, getBackoffMs } from '@/utils/timer';
 
+import { ApiError } from './apiError';
 import { createCommandQueue } from './commandQueue';
 import type { ServiceContext } from './context';
 import { uploadPhotos } from './photoQueue';
@@ -14,6 +15,7 @@ import { updateTripRecord } from './tripRecord';
 // Covers a live socket that was lost without a close event.
 const POLL_INTERVAL_MS = MINUTE_MS;
 const START_DEFERRAL_MS = MINUTE_MS;
+const FOREGROUND_EVENT_TIMEOUT_MS = 3 * SECOND_MS;
 
 export interface SyncService {
   /** Queues a command. Resolves to `queued` if the server has not answered within 3 s. */
@@ -22,6 +24,7 @@ export interface SyncService {
   flushQueues(): Promise<void>;
   /** Like `flushQueues`, but first aborts the request in flight, whose connection may be dead. */
   restartFlush(): Promise<void>;
+  flushAfterReconnect(): Promise<void>;
   /** Resolves when every flush requested so far has ended. */
   waitForFlush(): Promise<void>;
   /** Delays an unsent start past its deadline, which would alert at once, to ask the traveller. */
@@ -53,26 +56,22 @@ export function createSyncService(context: ServiceContext, positions: PositionQu
     if (!signal.aborted) await updateTripRecord(context, { snapshot: trip });
   }
 
-  /** Resolves to whether `step` succeeded. */
-  async function attemptStep(step: Promise<void>): Promise<boolean> {
-    try {
-      await step;
-      return true;
-    } catch (error) {
-      reportError(error);
-      return false;
-    }
-  }
+  const uploadPendingPhotos = (signal: AbortSignal): Promise<void> => uploadPhotos(context, signal);
 
   // One request is in flight at a time, so an older snapshot never replaces a newer one.
-  async function runSteps(signal: AbortSignal): Promise<boolean> {
-    if (!(await attemptStep(commands.sendCommands(signal)))) return false;
-    const results = [
-      await attemptStep(positions.uploadPositions(signal)),
-      await attemptStep(refreshSnapshot(signal)),
-      await attemptStep(uploadPhotos(context, signal)),
-    ];
-    return results.every(Boolean);
+  async function runSteps(signal: AbortSignal): Promise<void> {
+    await commands.sendCommands(signal);
+    const errors: unknown[] = [];
+    for (const runStep of [positions.uploadPositions, refreshSnapshot, uploadPendingPhotos]) {
+      try {
+        await runStep(signal);
+      } catch (error) {
+        // Without a connection the next steps would only time out. Other errors affect one step.
+        if (error instanceof ApiError && error.status === null) throw error;
+        errors.push(error);
+      }
+    }
+    if (errors.length > 0) throw errors[0];
   }
 
   const runFlush = createSerialTask(async () => {
@@ -81,14 +80,20 @@ export function createSyncService(context: ServiceContext, positions: PositionQu
     if (!stores.session.getState().user || stores.sync.getState().startDeferredUntilMs) return;
     controller = new AbortController();
     const { signal } = controller;
-    const hasSucceeded = await runSteps(signal);
+    let hasFailed = false;
+    try {
+      await runSteps(signal);
+    } catch (error) {
+      hasFailed = true;
+      reportError(error);
+    }
     if (signal.aborted) return;
 
-    failureCount = hasSucceeded ? 0 : failureCount + 1;
-    stores.sync.setState({ hasFailed: !hasSucceeded });
+    failureCount = hasFailed ? failureCount + 1 : 0;
+    if (stores.sync.getState().hasFailed !== hasFailed) stores.sync.setState({ hasFailed });
     const { isForeground } = stores.device.getState();
-    if (!hasSucceeded && (isForeground || hasUnsentData())) {
-      flushTimer.start(flushQueues, getBackoffMs(failureCount));
+    if (hasFailed && (isForeground || hasUnsentData())) {
+      flushTimer.start(() => flushUnlessResuming(flushQueues), getBackoffMs(failureCount));
     } else if (isForeground && stores.currentTrip.getState().trip) {
       flushTimer.start(flushQueues, POLL_INTERVAL_MS);
     }
@@ -103,6 +108,18 @@ export function createSyncService(context: ServiceContext, positions: PositionQu
     controller.abort();
     failureCount = 0;
     return flushQueues();
+  }
+
+  function isStartOverdue(): boolean {
+    const { trip } = stores.currentTrip.getState();
+    return trip?.unsent?.kind === 'start' && Date.now() >= trip.deadlineAtMs;
+  }
+
+  // When a suspended app is opened, timers and network events can precede the foreground event,
+  // and would send an overdue start before deferOverdueStart is called.
+  async function flushUnlessResuming(flush: () => Promise<void>): Promise<void> {
+    if (stores.device.getState().isForeground || !isStartOverdue()) await flush();
+    else flushTimer.start(flush, FOREGROUND_EVENT_TIMEOUT_MS);
   }
 
   function cancelStartDeferral(): void {
@@ -129,10 +146,10 @@ export function createSyncService(context: ServiceContext, positions: PositionQu
     },
     flushQueues,
     restartFlush,
+    flushAfterReconnect: () => flushUnlessResuming(restartFlush),
     waitForFlush: () => lastFlush,
     deferOverdueStart() {
-      const { trip } = stores.currentTrip.getState();
-      if (trip?.unsent?.kind !== 'start' || Date.now() < trip.deadlineAtMs) return;
+      if (!isStartOverdue()) return;
       controller.abort();
       stores.sync.setState({ startDeferredUntilMs: Date.now() + START_DEFERRAL_MS });
       stores.navigation.setState({ pendingPath: ACTIVE_TRIP_PATH });

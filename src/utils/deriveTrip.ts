@@ -43,6 +43,12 @@ function buildPlannedTrip({ body, contacts }: StartCommand): TripResponse {
   };
 }
 
+/** False if the call for help belongs to an earlier deadline, which the traveller then extended. */
+function isHelpCalled({ events, was_help_called }: TripResponse): boolean {
+  const kinds = events.map((event) => event.kind);
+  return was_help_called && !kinds.includes('overdue_sent', kinds.lastIndexOf('help_called') + 1);
+}
+
 function getPhase(details: TripResponse, returnAtMs: number, nowMs: number): TripPhase {
   switch (details.state) {
     case 'active':
@@ -50,7 +56,7 @@ function getPhase(details: TripResponse, returnAtMs: number, nowMs: number): Tri
       if (nowMs >= returnAtMs) return 'grace';
       return nowMs >= returnAtMs - NEARLY_DUE_MS ? 'nearlyDue' : 'running';
     case 'overdue':
-      return details.was_help_called ? 'helpCalled' : 'overdue';
+      return isHelpCalled(details) ? 'helpCalled' : 'overdue';
     case 'resolved_reached':
       return details.owner_confirmed_at ? 'ended' : 'reached';
     default:

@@ -54,6 +54,24 @@ describe('starting a trip', () => {
     expect(app.getTrip()).toBeNull();
   });
 
+  it('refuses a return time under 15 minutes ahead, also offline', async () => {
+    const app = await createScenario();
+    await app.setOnline(false);
+
+    expect(await app.startTrip({ return_at: getIsoTimeAt('10:14') })).toMatchObject({
+      status: 'rejected',
+    });
+  });
+
+  it('sends UTC in place of a fixed-offset time zone', async () => {
+    const app = await createScenario();
+    app.fakes.system.setState({ timeZone: 'GMT+02:00' });
+
+    await app.startTrip();
+
+    expect(app.api.data.trips[0].time_zone).toBe('UTC');
+  });
+
   it('reports the start as queued after 3 s without a response', async () => {
     const app = await createScenario();
     app.delayNextResponse('POST /trips');

@@ -252,6 +252,31 @@ describe('opening the app with an unsent start past its deadline', () => {
     expect(app.api.data.trips).toHaveLength(1);
   });
 
+  async function reconnectInBackground() {
+    const app = await startTripOffline();
+    await app.setForeground(false);
+    jest.setSystemTime(getTimeMs('16:00'));
+    await app.setOnline(true);
+    return app;
+  }
+
+  it('asks although the network event precedes the foreground event', async () => {
+    const app = await reconnectInBackground();
+
+    await app.setForeground(true);
+    await advanceBy(30 * SECOND_MS);
+
+    expect(app.api.data.trips).toEqual([]);
+  });
+
+  it('sends the start if no foreground event follows the network event', async () => {
+    const app = await reconnectInBackground();
+
+    await advanceBy(3 * SECOND_MS);
+
+    expect(app.api.data.trips).toHaveLength(1);
+  });
+
   it('does not ask on a background launch', async () => {
     const app = await reopenAfterDeadline({ isForeground: false });
 

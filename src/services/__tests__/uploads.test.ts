@@ -2,7 +2,6 @@ import { SECOND_MS } from '@/constants/time';
 
 import { errorResponse, flushPromises, NETWORK_FAILURE } from '../../../test/createTestServices';
 import {
-  advanceBy,
   createScenario,
   createTripScenario,
   getIsoTimeAt,
@@ -20,9 +19,10 @@ describe('positions', () => {
     const app = await createTripScenario();
     await app.setOnline(false);
     for (let index = 0; index < positionCount; index += 1) {
-      await app.emitFixAt(index * 250);
+      void app.emitFixAt(index * 250);
       jest.setSystemTime(Date.now() + SECOND_MS);
     }
+    await flushPromises();
     return app;
   }
 
@@ -87,6 +87,16 @@ describe('positions', () => {
 
     const { track } = app.services.stores.tracking.getState();
     expect(track).toEqual(app.getServerPositions().filter((_position, index) => index % 2 === 0));
+  });
+
+  it('make a track of bounded length that ends at the newest one', async () => {
+    const app = await queuePositions(420);
+    const { track } = app.services.stores.tracking.getState();
+
+    await app.setOnline(true);
+
+    expect(track.length).toBeLessThanOrEqual(400);
+    expect(track.at(-1)).toEqual(app.getServerPositions().at(-1));
   });
 
   it('leave the phone when the summary is dismissed', async () => {

@@ -45,6 +45,16 @@ describe('the phase', () => {
   ])('of %j is %s', (overrides, expectedPhase) => {
     expect(deriveAt('13:00', [], overrides).phase).toBe(expectedPhase);
   });
+
+  it('is overdue if help was called only for an earlier deadline', () => {
+    const events = ['overdue_sent', 'help_called', 'extend', 'overdue_sent'].map((kind) => ({
+      kind,
+    }));
+
+    const trip = deriveAt('15:00', [], { state: 'overdue', was_help_called: true, events });
+
+    expect(trip.phase).toBe('overdue');
+  });
 });
 
 it.each([
