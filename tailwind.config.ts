@@ -41,7 +41,10 @@ const config: Config = {
         ':root': createColorVariables(COLORS.light),
         '@media (prefers-color-scheme: dark)': { ':root': createColorVariables(COLORS.dark) },
       });
-      addUtilities({ '.scale-pressed': { transform: 'scale(0.97)' } });
+      // On a phone, NativeWind never matches motion-safe: and misplaces `transform: scale()`.
+      addUtilities({
+        '@media not all and (prefers-reduced-motion)': { '.scale-pressed': { scale: '0.97' } },
+      });
     }),
   ],
 };
