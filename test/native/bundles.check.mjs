@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { after, before, describe, it } from 'node:test';
+
+import { runExpo } from './runExpo.mjs';
+
+const MAX_BUNDLE_BYTES = 6_000_000;
+const NON_PRODUCTION_PATH = /^\/(dev|test|e2e|src\/.*__tests__)\//;
+
+describe('production bundles', () => {
+  const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'bydusk-export-'));
+  const readJson = (file) => JSON.parse(fs.readFileSync(path.resolve(outputDirectory, file)));
+  const getBundlePath = (platform) =>
+    path.join(outputDirectory, readJson('metadata.json').fileMetadata[platform].bundle);
+
+  before(() =>
+    runExpo('export', '--source-maps', '--max-workers=2', '--output-dir', outputDirectory),
+  );
+  after(() => fs.rmSync(outputDirectory, { recursive: true }));
+
+  for (const platform of ['ios', 'android']) {
+    it(`${platform}: contains no development or test module`, () => {
+      const { sources } = readJson(`${getBundlePath(platform)}.map`);
+      assert.ok(sources.includes('/index.tsx'), 'sources must be relative to the project root');
+      assert.deepEqual(
+        sources.filter((source) => NON_PRODUCTION_PATH.test(source)),
+        [],
+      );
+    });
+
+    it(`${platform}: is under 6 MB of Hermes bytecode`, (context) => {
+      const { size } = fs.statSync(getBundlePath(platform));
+      context.diagnostic(`${size} bytes`);
+      assert.equal(path.extname(getBundlePath(platform)), '.hbc');
+      assert.ok(size < MAX_BUNDLE_BYTES, `size must be under ${MAX_BUNDLE_BYTES}, got ${size}`);
+    });
+  }
+});
