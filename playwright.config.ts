@@ -33,7 +33,8 @@ export default defineConfig({
   webServer: PREVIEW_URL
     ? undefined
     : {
-        command: `npx expo export dev/preview --platform web && npx sirv dev/preview/dist --single --quiet --host 127.0.0.1 --port ${EXPORT_PORT}`,
+        command: `npx expo export --platform web && npx sirv dist --single --quiet --host 127.0.0.1 --port ${EXPORT_PORT}`,
+        cwd: 'dev/preview',
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
         url: baseURL,
         timeout: 600_000,
