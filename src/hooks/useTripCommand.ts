@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { showToast } from '@/stores/toastStore';
-import type { CommandOutcome } from '@/types/trip';
+import type { CommandKind, CommandOutcome } from '@/types/trip';
 import { playSuccessHaptic, playWarningHaptic } from '@/utils/haptics';
 import { describeConfirmedChange } from '@/utils/tripDisplay';
 
@@ -12,8 +12,8 @@ interface TripCommandRunner {
   runCommand: (sendCommand: () => Promise<CommandOutcome>) => Promise<void>;
 }
 
-/** Runs an extend or a check-in, and reports its outcome in a toast. */
-export function useTripCommand(kind: 'extend' | 'checkin'): TripCommandRunner {
+/** Runs a command and reports its outcome in a toast. A confirmed end has the summary instead. */
+export function useTripCommand(kind: CommandKind): TripCommandRunner {
   const { currentTrip } = useServices();
   const [isPending, setIsPending] = useState(false);
 

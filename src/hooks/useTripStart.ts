@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { playSuccessHaptic, playWarningHaptic } from '@/utils/haptics';
 import { createTripPlan, type TripDraft } from '@/utils/tripDraft';
+import { UNSENT_TITLES } from '@/utils/tripMessages';
 
 import { usePermissions } from './usePermissions';
 import { usePreferences } from './usePreferences';
@@ -38,6 +40,8 @@ export function useTripStart(draft: TripDraft): TripStart {
     const outcome = await currentTrip.startTrip(plan);
     if (outcome.status === 'confirmed') playSuccessHaptic();
     else playWarningHaptic();
+    if (outcome.status === 'queued')
+      AccessibilityInfo.announceForAccessibility(UNSENT_TITLES.start);
     if (outcome.status !== 'rejected') return setState({ step: 'started' });
 
     void currentTrip.dismissRejection();

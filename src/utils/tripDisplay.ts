@@ -7,7 +7,7 @@ import type {
   TripEventResponse,
   TripResponse,
 } from '@/types/api.generated';
-import type { CurrentTrip } from '@/types/trip';
+import type { CommandKind, CurrentTrip } from '@/types/trip';
 
 import { formatAge, formatDistance, formatNames, formatTimeWithDay } from './format';
 import type { Message } from './tripMessages';
@@ -91,7 +91,7 @@ export function describeOverdueTrip(trip: CurrentTrip, nowMs: number): Message |
 }
 
 export function describeConfirmedChange(
-  kind: 'extend' | 'checkin',
+  kind: CommandKind,
   { returnAtMs, deadlineAtMs, hasNoContacts }: CurrentTrip,
   previousDeadlineAtMs: number | undefined,
 ): string {
@@ -131,8 +131,8 @@ export function describeFinishedTrip({ phase, details }: CurrentTrip): Message &
     const event = findLatestEvent(details, 'reached');
     return {
       tone: 'warning',
-      title: `${event?.actor ?? 'A contact'} reached you`,
-      message: 'No alert is set any more. If you’re still out, start a new trip.',
+      title: 'No alert is set any more',
+      message: `${event?.actor ?? 'A contact'} says they reached you. If you’re still out, start a new trip.`,
     };
   }
   return {

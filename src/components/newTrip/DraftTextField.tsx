@@ -16,6 +16,8 @@ export function DraftTextField({ editor, name, ...props }: DraftTextFieldProps):
       value={editor.draft[name]}
       onChangeText={(text) => editor.updateDraft({ [name]: text })}
       errorMessage={editor.draft.textErrors[name]?.[0]}
+      // A multiline field then grows, and the sheet scrolls its caret above the keyboard.
+      scrollEnabled={false}
       {...props}
     />
   );

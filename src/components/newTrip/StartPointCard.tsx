@@ -13,7 +13,7 @@ import { formatCoordinates } from '@/utils/format';
 import type { TripDraft } from '@/utils/tripDraft';
 
 function describeStartPoint(draft: TripDraft): { title: string; subtitle: string } {
-  if (!draft.startPoint) return { title: 'Start point', subtitle: 'Where you set out from' };
+  if (!draft.startPoint) return { title: 'Start point', subtitle: 'Where you set out' };
   const title = draft.startLabel.trim() || 'Start point';
   if (draft.textErrors.startLabel ?? draft.textErrors.routeName) {
     return { title, subtitle: 'A name is too long' };
@@ -28,10 +28,11 @@ interface StartPointCardProps {
 
 export function StartPointCard({ draft, onPress }: StartPointCardProps): ReactElement {
   const { startPoint } = draft;
+  const heightClass = startPoint ? 'min-h-16' : 'min-h-32';
   return (
     <Card className="grow">
       <Touchable onPress={onPress} className="grow">
-        <View className="pointer-events-none min-h-[72px] grow overflow-hidden rounded-t-card">
+        <View className={`pointer-events-none grow overflow-hidden rounded-t-card ${heightClass}`}>
           <View className="absolute inset-0">
             {startPoint ? <TripMap startPoint={startPoint} /> : <DuskScene />}
           </View>

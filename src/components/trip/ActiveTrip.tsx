@@ -32,6 +32,7 @@ export function ActiveTrip({ trip }: { trip: CurrentTrip }): ReactElement {
       <MapPanel
         map={{ startPoint: trip.details.start_point, track, lastPosition }}
         headerTrailing={<AlertPill trip={trip} />}
+        overviewKey={[trip.phase, trip.hasNoContacts, Boolean(trip.unsent?.isDelayed)].join()}
         onRefresh={refreshTrip}
         overview={
           <>

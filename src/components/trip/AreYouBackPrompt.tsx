@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { SECOND_MS } from '@/constants/time';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useServices } from '@/hooks/useServices';
+import { useTripCommand } from '@/hooks/useTripCommand';
 
 import { QuickExtendButton } from './QuickExtendButton';
 
@@ -18,6 +19,7 @@ function RemainingSeconds({ untilMs }: { untilMs: number }): ReactElement {
 /** Asked before an unsent start past its deadline is sent, because it alerts at once. */
 export function AreYouBackPrompt({ sendAtMs }: { sendAtMs: number }): ReactElement {
   const { currentTrip } = useServices();
+  const { runCommand } = useTripCommand('back');
   return (
     <View className="gap-2.5">
       <View className="gap-1">
@@ -38,7 +40,11 @@ export function AreYouBackPrompt({ sendAtMs }: { sendAtMs: number }): ReactEleme
           onPress={() => void currentTrip.retryNow()}
         />
       </View>
-      <Button label="Yes, I’m back" icon={House} onPress={() => void currentTrip.endTrip()} />
+      <Button
+        label="Yes, I’m back"
+        icon={House}
+        onPress={() => void runCommand(currentTrip.endTrip)}
+      />
     </View>
   );
 }

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useServices } from '@/hooks/useServices';
+import { useTripCommand } from '@/hooks/useTripCommand';
 
 export function CancelTripSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { currentTrip } = useServices();
+  const { runCommand } = useTripCommand('cancel');
   return (
     <ConfirmSheet
       isDestructive
@@ -15,7 +17,7 @@ export function CancelTripSheet({ onClose }: { onClose: () => void }): ReactElem
       onClose={onClose}
       onConfirm={() => {
         onClose();
-        void currentTrip.cancelTrip();
+        void runCommand(currentTrip.cancelTrip);
       }}
     />
   );

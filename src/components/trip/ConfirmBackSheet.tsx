@@ -5,6 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SlideToConfirm } from '@/components/ui/SlideToConfirm';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
+import { useTripCommand } from '@/hooks/useTripCommand';
 import type { CurrentTrip } from '@/types/trip';
 
 interface ConfirmBackSheetProps {
@@ -14,11 +15,12 @@ interface ConfirmBackSheetProps {
 
 export function ConfirmBackSheet({ trip, onClose }: ConfirmBackSheetProps): ReactElement {
   const { currentTrip } = useServices();
+  const { runCommand } = useTripCommand('back');
   const mayHaveAlerted = trip.details.was_overdue || trip.phase === 'overdue';
 
   const confirmBack = (): void => {
     onClose();
-    void currentTrip.endTrip();
+    void runCommand(currentTrip.endTrip);
   };
 
   return (

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,6 +22,8 @@ interface MapPanelProps {
   overview: ReactNode;
   /** The rest of the panel, which scrolls up over the map. */
   children: ReactNode;
+  /** A change collapses the map and scrolls back, so that the overview is visible. */
+  overviewKey: string;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -30,18 +32,31 @@ export function MapPanel({
   headerTrailing,
   overview,
   children,
+  overviewKey,
   onRefresh,
 }: MapPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const refreshControlProps = useRefreshControlProps(onRefresh);
+  const scrollView = useRef<ScrollView>(null);
   const [isMapExpanded, setIsMapExpanded] = useState(false);
+  const [previousOverviewKey, setPreviousOverviewKey] = useState(overviewKey);
   const [totalHeight, setTotalHeight] = useState(0);
   const [overviewHeight, setOverviewHeight] = useState(0);
+  const toggleMap = (): void => setIsMapExpanded(!isMapExpanded);
   const topInset = insets.top + HEADER_HEIGHT;
   const availableHeight = Math.max(0, totalHeight - topInset);
   const freeHeight = availableHeight - overviewHeight;
   const mapHeight = freeHeight < MIN_MAP_HEIGHT ? 0 : freeHeight;
   const coveredHeight = Math.max(0, availableHeight - Math.max(mapHeight, MIN_MAP_HEIGHT));
+
+  if (overviewKey !== previousOverviewKey) {
+    setPreviousOverviewKey(overviewKey);
+    setIsMapExpanded(false);
+  }
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [overviewKey]);
 
   return (
     <View
@@ -62,13 +77,14 @@ export function MapPanel({
         <IconButton
           icon={isMapExpanded ? Minimize2 : Maximize2}
           accessibilityLabel={isMapExpanded ? 'Show trip details' : 'Expand the map'}
-          onPress={() => setIsMapExpanded(!isMapExpanded)}
+          onPress={toggleMap}
         />
         <View className="flex-1 flex-row justify-end">{headerTrailing}</View>
       </View>
       {!isMapExpanded && (
         <View className="flex-1 overflow-hidden rounded-t-sheet">
           <ScrollView
+            ref={scrollView}
             contentContainerClassName="grow"
             showsVerticalScrollIndicator={false}
             refreshControl={<RefreshControl {...refreshControlProps} />}
@@ -77,7 +93,7 @@ export function MapPanel({
               aria-hidden
               tabIndex={-1}
               style={{ height: mapHeight }}
-              onPress={() => setIsMapExpanded(true)}
+              onPress={toggleMap}
             />
             <View className="grow rounded-t-sheet bg-surface px-5 pb-3">
               <View

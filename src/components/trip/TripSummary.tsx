@@ -92,7 +92,7 @@ export function TripSummary({ trip, endedAt }: TripSummaryProps): ReactElement {
       <ScrollView bounces={false} contentContainerClassName="grow">
         <View className="grow justify-center gap-2 px-5 pb-40 pt-8">
           <DuskScene />
-          <Text variant="display" color="white" role="heading" numberOfLines={3}>
+          <Text variant="display" color="white" role="heading">
             {title}
           </Text>
           <Text variant="lead" color="white">

@@ -57,7 +57,7 @@ it('warns about approximate location', async () => {
 
 it('links to the alarm setting if Android denies exact alarms', async () => {
   const { fakes, services } = await renderActiveTrip();
-  const openExactAlarmSettings = jest.spyOn(services.adapters.notifier, 'openExactAlarmSettings');
+  const openExactAlarmSettings = jest.spyOn(fakes.notifier, 'openExactAlarmSettings');
   fakes.notifier.setState({ permission: { status: 'granted', canScheduleExactAlarms: false } });
   await act(() => services.permissions.refreshPermissions());
   await pressButton('Allow alarms');
