@@ -1,13 +1,8 @@
 import { createEmailAddress } from './support/api';
+import { getButton, getVisibleText } from './support/appScreens';
 import { expect, test } from './support/fixtures';
 import { findLink } from './support/inbox';
-import {
-  confirmBack,
-  enterStartPoint,
-  getButton,
-  getVisibleText,
-  startThroughPrimer,
-} from './support/tripScreens';
+import { confirmBack, enterStartPoint, startThroughPrimer } from './support/tripScreens';
 
 test('a missed return time alerts the contact, who is then told of the return', async ({
   api,

@@ -1,11 +1,10 @@
 import { getTimeFromNow } from '../support/api';
+import { getButton, getVisibleText } from '../support/appScreens';
 import { expect, test } from '../support/fixtures';
 import {
   confirmBack,
   dragSlider,
   enterStartPoint,
-  getButton,
-  getVisibleText,
   grantPermissions,
   openActiveTrip,
   startThroughPrimer,

@@ -22,7 +22,7 @@ test('the owner sees "Accepted" without a refresh when the emailed invite is acc
   await invitePage.goto(findLink(await inbox.waitForEmail(address), 'invites').url);
   await clickButton(invitePage, 'Accept');
 
-  await expect(getVisibleText(page, 'Accepted')).toBeVisible({ timeout: 10_000 });
+  await expect(getVisibleText(page, /^Accepted$/)).toBeVisible({ timeout: 10_000 });
 });
 
 test('an invite link joins an account with another address, through sign-in', async ({

@@ -1,11 +1,10 @@
 import { createEmailAddress } from '../support/api';
+import { getButton, getVisibleText } from '../support/appScreens';
 import { expect, test } from '../support/fixtures';
 import { findLink } from '../support/inbox';
 import {
   confirmBack,
   enterStartPoint,
-  getButton,
-  getVisibleText,
   grantPermissions,
   startThroughPrimer,
 } from '../support/tripScreens';

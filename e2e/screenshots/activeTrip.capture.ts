@@ -1,14 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { getTimeFromNow, type Api } from '../support/api';
+import { getButton, getVisibleText } from '../support/appScreens';
 import { expect, test } from '../support/fixtures';
 import { findLink } from '../support/inbox';
 import { describeVariants } from '../support/screenshots';
 import {
   dragSlider,
   enterStartPoint,
-  getButton,
-  getVisibleText,
   grantPermissions,
   openActiveTrip,
   startThroughPrimer,

@@ -32,10 +32,12 @@ describeVariants((variant) => {
     await phone.setOnline(true);
 
     await clickButton(page, 'Turn on notifications');
-    await api.makeTripDue((await startWatchedTrip('Noor')).trip.id);
-    await api.makeTripDue((await startWatchedTrip('Leo')).trip.id, 900);
+    const noor = await startWatchedTrip('Noor');
+    const leo = await startWatchedTrip('Leo');
     await (await api.createUser(getText('Ines'))).addAcceptedContact('Maya', user.email);
     await (await api.createUser(getText('Theo'))).inviteContact('Maya', user.email);
+    await api.makeTripDue(leo.trip.id, 900);
+    await api.makeTripDue(noor.trip.id);
     await waitForText(page, 'See what to do');
     await waitForText(page, 'Decline');
     await captureLongScreen(variant, page, 'watching');

@@ -1,6 +1,6 @@
+import { getButton, getVisibleText } from '../support/appScreens';
 import { expect, test } from '../support/fixtures';
 import { describeVariants } from '../support/screenshots';
-import { getButton, getVisibleText } from '../support/tripScreens';
 
 describeVariants(({ getText, captureScreen }) => {
   test('first trip', async ({ api, page, phone }) => {

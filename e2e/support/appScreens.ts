@@ -7,17 +7,21 @@ import { getTimeFromNow, type TestUser } from './api';
 const MINUTES_PER_DAY = 1440;
 
 /** Screens beneath the focused one stay in the DOM, so only visible matches count. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true }).last();
+export function getVisibleText(page: Page, text: string | RegExp, options?: { exact: boolean }) {
+  return page.getByText(text, options).filter({ visible: true }).first();
 }
 
 export function waitForText(page: Page, text: string | RegExp) {
-  return expect(getVisibleText(page, text)).toBeVisible();
+  return expect(getVisibleText(page, text, { exact: true })).toBeVisible();
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
 }
 
 /** Clicks the last match, which is in the topmost sheet if one is open. */
 export function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
+  return getButton(page, name).last().click();
 }
 
 export function openTab(page: Page, name: string) {

@@ -1,15 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { pressPush } from './appScreens';
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Screens beneath the top one stay in the document, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first();
-}
+import { getButton, pressPush } from './appScreens';
 
 export async function enterStartPoint(page: Page, coordinates: string, label: string) {
   await page

@@ -119,9 +119,15 @@ export function formatCoordinates({ lat, lon }: TrackPoint): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
+/** The phone's setting or, if it reports none, the default of its region. */
+export function getMeasurementSystem(): 'metric' | 'us' | 'uk' {
+  const { measurementSystem, regionCode } = getLocales()[0];
+  return measurementSystem ?? (regionCode === 'US' ? 'us' : 'metric');
+}
+
 /** "8 m" or "3.1 km"; feet and miles in a US locale. */
 export function formatDistance(distanceM: number): string {
-  if (getLocales()[0].measurementSystem === 'us') {
+  if (getMeasurementSystem() === 'us') {
     const feet = distanceM / METERS_PER_FOOT;
     return feet < 1000
       ? `${Math.round(feet)} ft`

@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { DAY_MS } from '@/constants/time';
 import type { WeatherBrief, WeatherCondition } from '@/types/api.generated';
 
-import { formatDate, formatTime } from './format';
+import { formatDate, formatTime, getMeasurementSystem } from './format';
 
 const MILLIMETERS_PER_INCH = 25.4;
 const KILOMETERS_PER_MILE = 1.609344;
@@ -31,7 +31,7 @@ export function formatTemperature(celsius: number | null): string {
 /** "4.2 mm", or "0.17 in" in a US locale. */
 export function formatPrecipitation(millimeters: number | null): string {
   if (millimeters === null) return MISSING_VALUE_LABEL;
-  return getLocales()[0].measurementSystem === 'us'
+  return getMeasurementSystem() === 'us'
     ? `${Number((millimeters / MILLIMETERS_PER_INCH).toFixed(2))} in`
     : `${Number(millimeters.toFixed(1))} mm`;
 }
@@ -39,10 +39,9 @@ export function formatPrecipitation(millimeters: number | null): string {
 /** "32 km/h", or "20 mph" in a US or UK locale. */
 export function formatWindSpeed(kilometersPerHour: number | null): string {
   if (kilometersPerHour === null) return MISSING_VALUE_LABEL;
-  const { measurementSystem } = getLocales()[0];
-  return measurementSystem === 'us' || measurementSystem === 'uk'
-    ? `${Math.round(kilometersPerHour / KILOMETERS_PER_MILE)} mph`
-    : `${Math.round(kilometersPerHour)} km/h`;
+  return getMeasurementSystem() === 'metric'
+    ? `${Math.round(kilometersPerHour)} km/h`
+    : `${Math.round(kilometersPerHour / KILOMETERS_PER_MILE)} mph`;
 }
 
 /** The local time at the forecast's point. */

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SignInButton } from '@/components/signIn/SignInButton';
@@ -13,9 +13,11 @@ import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 
 const ERROR_MESSAGE = 'Sign-in failed, try again';
+const MIN_DISPLAY_HEADLINE_WIDTH = 360;
 
 export default function SignInScreen(): ReactElement {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const { adapters, session } = useServices();
   const { user, isExpired } = useSession();
   const signIn = useMutation({
@@ -39,7 +41,11 @@ export default function SignInScreen(): ReactElement {
         )}
       </View>
       <View className="gap-3 px-6 pt-4" style={{ paddingBottom: insets.bottom + 20 }}>
-        <Text variant="display" color="white" role="heading">
+        <Text
+          variant={width < MIN_DISPLAY_HEADLINE_WIDTH ? 'heading' : 'display'}
+          color="white"
+          role="heading"
+        >
           Going out alone?{'\n'}Leave word first.
         </Text>
         <Text variant="lead" color="sky-text" className="mb-4">

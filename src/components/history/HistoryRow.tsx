@@ -42,8 +42,8 @@ export const HistoryRow = memo(function HistoryRow({
           >
             <OutcomeIcon outcome={outcome} />
             <View className="flex-1">
-              <View className="flex-row gap-3">
-                <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
+              <View className="flex-row items-start gap-3">
+                <Text variant="bodyStrong" numberOfLines={2} className="min-w-0 flex-1">
                   {getTripTitle(trip)}
                 </Text>
                 <Text>{formatTripDuration(trip)}</Text>

@@ -14,9 +14,9 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ uses24hourClock: true, timeZone: 'Europe/Oslo' }],
 }));
 
-function setLocale(measurementSystem: string, temperatureUnit: string) {
+function setLocale(measurementSystem: string | null, temperatureUnit: string) {
   (getLocales as jest.Mock).mockReturnValue([
-    { languageTag: 'en-US', measurementSystem, temperatureUnit },
+    { languageTag: 'en-US', regionCode: 'US', measurementSystem, temperatureUnit },
   ]);
 }
 
@@ -24,6 +24,7 @@ it.each([
   ['metric', 'celsius', ['14°', '4 mm', '32 km/h']],
   ['uk', 'celsius', ['14°', '4 mm', '20 mph']],
   ['us', 'fahrenheit', ['57°', '0.16 in', '20 mph']],
+  [null, 'fahrenheit', ['57°', '0.16 in', '20 mph']],
 ])('formats values in %s units and %s', (measurementSystem, temperatureUnit, expectedLabels) => {
   setLocale(measurementSystem, temperatureUnit);
   expect([formatTemperature(14), formatPrecipitation(4), formatWindSpeed(32)]).toEqual(
