@@ -1,5 +1,7 @@
+import type { Page } from '@playwright/test';
+
 import { PAGE_STATES } from '../web/pageStates';
-import { expect, test } from '../web/scenarios';
+import { expect, openLivePage, test } from '../web/scenarios';
 
 const OUTPUT_DIRECTORY = 'screenshots/pages';
 const VARIANTS = [
@@ -9,22 +11,50 @@ const VARIANTS = [
   { name: 'desktop', width: 1280, height: 800, colorScheme: 'light' },
 ] as const;
 
-test.use({ deviceScaleFactor: 2 });
+async function captureVariants(page: Page, stateName: string) {
+  for (const { name, width, height, colorScheme } of VARIANTS) {
+    await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme });
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${stateName}.${name}.png`,
+      fullPage: !stateName.endsWith('-sheet'),
+    });
+  }
+}
 
 for (const [stateName, arrangeState] of Object.entries(PAGE_STATES)) {
   test(`captures ${stateName}`, async ({ page, api, scenarios, serverUrl }) => {
-    await page.goto(await arrangeState({ api, scenarios, serverUrl }));
+    const url = await arrangeState({ api, scenarios, serverUrl });
     if (stateName.startsWith('status-')) {
-      await expect(page.getByText('Page is live')).toBeVisible();
+      await openLivePage(page, url);
       await page.pdf({ path: `${OUTPUT_DIRECTORY}/${stateName}.pdf`, format: 'Letter' });
+    } else {
+      await page.goto(url);
     }
-    for (const { name, width, height, colorScheme } of VARIANTS) {
-      await page.setViewportSize({ width, height });
-      await page.emulateMedia({ colorScheme });
-      await page.screenshot({
-        path: `${OUTPUT_DIRECTORY}/${stateName}.${name}.png`,
-        fullPage: !stateName.endsWith('-sheet'),
-      });
-    }
+    await captureVariants(page, stateName);
   });
 }
+
+test('captures status-connection-lost', async ({ page, context, scenarios }) => {
+  await openLivePage(page, (await scenarios.startOverdueTrip()).link.url);
+  await context.setOffline(true);
+  await expect(page.getByText('Connection lost')).toBeVisible();
+  await captureVariants(page, 'status-connection-lost');
+});
+
+test('captures error', async ({ page, scenarios }) => {
+  await page.goto(`${(await scenarios.startOverdueTrip()).link.url}?action=reached`);
+  await page.route('**/reached', (route) => route.continue({ postData: 'a'.repeat(300_000) }));
+  await page.getByRole('button', { name: 'Yes, end the alert' }).click();
+  await expect(page.getByRole('link', { name: 'Try again' })).toBeVisible();
+  await captureVariants(page, 'error');
+});
+
+test.describe('without JavaScript', () => {
+  test.use({ javaScriptEnabled: false });
+
+  test('captures status-no-script', async ({ page, scenarios }) => {
+    await page.goto((await scenarios.startOverdueTrip()).link.url);
+    await captureVariants(page, 'status-no-script');
+  });
+});

@@ -79,7 +79,7 @@ def build_rescuer_facts(trip: Trip) -> list[StatusFact]:
 
 def build_schedule_facts(trip: Trip) -> list[StatusFact]:
     return [
-        create_fact("Left", format_instant(trip.started_at, trip.time_zone)),
+        create_fact("Departure", format_instant(trip.started_at, trip.time_zone)),
         create_fact("Due back", format_instant(trip.return_at, trip.time_zone)),
     ]
 

@@ -15,8 +15,8 @@ from bydusk.models import EventKind, Trip
 from bydusk.status.access import get_trip_by_owner_token
 from bydusk.status.contacts import get_status_contacts
 from bydusk.status.service import get_status_events
+from bydusk.trips.dependencies import sync_deadline_job
 from bydusk.trips.locks import lock_trip
-from bydusk.trips.router import sync_deadline_job
 from bydusk.trips.transitions import end_trip, extend_trip
 from bydusk.web.failed_deliveries import describe_failed_deliveries
 from bydusk.web.rendering import PageState, redirect_to_page, render_page
@@ -69,7 +69,7 @@ def submit_return(
 ) -> Response:
     trip = get_trip_by_owner_token(session, owner_token)
     end_trip(session, trip, get_current_time())
-    sync_deadline_job(tasks, jobs, trip)
+    tasks.add_task(sync_deadline_job, jobs, trip)
     return redirect_to_page(PAGE_PATH.format(owner_token=owner_token))
 
 
@@ -91,5 +91,5 @@ def submit_extension(
     except (ConflictError, InvalidInputError) as error:
         page = PageState(page_path, error_message=error.message)
         return render_owner_page(session, trip, page, error.status_code)
-    sync_deadline_job(tasks, jobs, trip)
+    tasks.add_task(sync_deadline_job, jobs, trip)
     return redirect_to_page(f"{page_path}?result=extended")

@@ -11,10 +11,10 @@ from bydusk.status.schemas import StatusResponse
 from bydusk.trips.schemas import PositionReport, TrackPoint
 
 PLOT_WIDTH = 360
-PLOT_HEIGHT = 190
+PLOT_HEIGHT = 204
 # Keeps the markers clear of the edges, the scale bar and the north arrow.
 HORIZONTAL_PADDING = 50
-VERTICAL_PADDING = 34
+VERTICAL_PADDING = 40
 MIN_EXTENT_M = 400
 MAX_SCALE_BAR_LENGTH = 90
 

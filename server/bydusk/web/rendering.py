@@ -2,18 +2,23 @@
 
 import base64
 import hashlib
+import re
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import Path
 
 from fastapi.responses import HTMLResponse, RedirectResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
-from markupsafe import Markup
+from markupsafe import Markup, escape
 
 from bydusk.fields import MAX_NOTE_LENGTH
 from bydusk.formatting import format_duration, format_instant
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
+# The two halves of format_instant's text: "Sat 9 Oct," and "2:00 PM PDT".
+DATE_OR_TIME_PATTERN = re.compile(
+    r"\b[A-Z][a-z]{2} \d\d? [A-Z][a-z]{2},|\b\d\d?:\d\d [AP]M [A-Z]{3}"
+)
 
 
 def read_static_files(*file_names: str) -> Markup:
@@ -77,6 +82,10 @@ def mark_elapsed_time(text: str, since: datetime | None, now: datetime) -> str:
     )
 
 
+def prevent_time_wrapping(text: str) -> Markup:
+    return Markup(DATE_OR_TIME_PATTERN.sub(r'<span class="nowrap">\g<0></span>', escape(text)))
+
+
 templates = Environment(
     loader=PackageLoader("bydusk.web"),
     autoescape=True,
@@ -89,6 +98,7 @@ templates.filters.update(
     format_instant=format_instant,
     format_duration=format_duration,
     mark_elapsed_time=mark_elapsed_time,
+    prevent_time_wrapping=prevent_time_wrapping,
 )
 templates.globals.update(
     STYLESHEET=STYLESHEET,

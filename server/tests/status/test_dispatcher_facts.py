@@ -20,7 +20,7 @@ def test_facts_answer_the_questions_of_a_dispatcher(get_facts, upload_position):
         "Name": "Maya",
         "Start point": "Eagle Ridge trailhead",
         "Start point in decimal degrees": "46.50330, -121.47980",
-        "Left": "Sat 9 Oct, 8:00 AM UTC",
+        "Departure": "Sat 9 Oct, 8:00 AM UTC",
         "Due back": "Sat 9 Oct, 2:00 PM UTC",
         "Last position": "Sat 9 Oct, 12:28 PM UTC (1 hour 47 minutes ago)\n"
         "3.1 km north-east of the start point\n"

@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 
@@ -47,3 +49,10 @@ def test_error_page_links_back_to_the_page(client, status_page_path):
 
     assert response.status_code == 413
     assert f'href="{status_page_path}">Try again' in response.text
+
+
+def test_every_icon_on_the_page_has_a_drawing(client, page_path):
+    html = client.get(page_path).text
+
+    drawn_icon_ids = set(re.findall(r'<symbol id="([^"]+)"[^>]*><(?!/)', html))
+    assert set(re.findall(r'<use href="#([^"]+)"', html)) <= drawn_icon_ids

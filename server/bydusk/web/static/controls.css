@@ -75,7 +75,7 @@ button {
 
 .button-grid {
   display: grid;
-  grid-template-columns: repeat(3, 1fr);
+  grid-template-columns: repeat(auto-fit, minmax(max(6rem, 30%), 1fr));
   gap: 8px;
   font-size: 1rem;
 }

@@ -17,10 +17,6 @@ document.addEventListener('click', (event) => {
   }
 });
 
-document.addEventListener('pointerdown', (event) => {
-  if (event.target.matches('dialog')) event.target.close();
-});
-
 // The browser's error page would replace the trip's details and the note.
 document.addEventListener('submit', (event) => {
   event.target.querySelector('[data-offline-notice]').hidden = navigator.onLine;

@@ -60,6 +60,10 @@ ul {
   font-size: 0.9375rem;
 }
 
+.nowrap {
+  white-space: nowrap;
+}
+
 .visually-hidden {
   position: absolute;
   width: 1px;

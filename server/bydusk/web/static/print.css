@@ -46,6 +46,10 @@
     text-align: left;
   }
 
+  body {
+    line-height: 1.3;
+  }
+
   h1 {
     font-size: 1.625rem;
   }
@@ -95,7 +99,7 @@
     display: grid;
     grid-template-columns: 11rem 1fr;
     gap: 8px;
-    padding: 3px 0;
+    padding: 0.25rem 0;
   }
 
   .line {
@@ -104,6 +108,11 @@
 
   .line + .line::before {
     content: '· ';
+  }
+
+  .timeline:has(li:nth-child(5))::after {
+    color: var(--text-secondary);
+    content: 'Earlier events are not printed.';
   }
 
   .timeline li {
@@ -123,6 +132,7 @@
     margin: 0;
     padding: 0;
     overflow: hidden;
+    border-radius: 0;
     -webkit-box-orient: vertical;
     -webkit-line-clamp: 3;
   }

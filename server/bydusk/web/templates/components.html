@@ -18,7 +18,7 @@
   <div class="hero-text">
     <p class="brand">{{ icon("sunset") }}Bydusk</p>
     <h1>{{ headline }}</h1>
-    <p class="hero-summary">{{ caller() }}</p>
+    <p class="hero-summary">{{ caller() | prevent_time_wrapping }}</p>
   </div>
   {% if severity == "info" %}{{ dusk_illustration() }}{% endif %}
 </header>

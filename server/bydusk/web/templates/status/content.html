@@ -23,11 +23,11 @@
 {% call card_region("steps") %}
 <h2>What to do now</h2>
 {% if status.suggested_steps | length == 1 %}
-<p>{{ status.suggested_steps[0] }}</p>
+<p>{{ status.suggested_steps[0] | prevent_time_wrapping }}</p>
 {% else %}
 <ol class="steps">
 {% for step in status.suggested_steps %}
-<li>{{ step }}</li>
+<li><p>{{ step | prevent_time_wrapping }}</p></li>
 {% endfor %}
 </ol>
 {% endif %}
