@@ -1,5 +1,4 @@
 import type { WeatherBrief } from '@/types/api.generated';
-import type { CommandKind } from '@/types/trip';
 
 export interface WidgetTrip {
   id: string;
@@ -14,7 +13,6 @@ export interface WidgetTrip {
   isOverdueConfirmed: boolean;
   /** False once a back or cancel is queued: do not offer `extendUrl` or `backUrl`. */
   isInProgress: boolean;
-  unsentKind: CommandKind | null;
   /** One short line for an unsent command or a trip without contacts. */
   warning: string | null;
   openUrl: string;

@@ -8,7 +8,6 @@ const STORAGE_WARNING =
   'Your phone’s storage is full. Free some space, or anything unsent is lost if Bydusk closes.';
 
 export interface SyncStatus {
-  isSending: boolean;
   /** The last attempt to reach the server failed. */
   hasFailed: boolean;
   commandCount: number;
@@ -21,7 +20,6 @@ export interface SyncStatus {
 export function useSyncStatus(): SyncStatus {
   const { sync, tripRecord } = useServices().stores;
   return {
-    isSending: useStore(sync, (state) => state.isSending),
     hasFailed: useStore(sync, (state) => state.hasFailed),
     commandCount: useStore(tripRecord, (record) => record.commands.length),
     rejection: useStore(tripRecord, (record) => record.rejection),

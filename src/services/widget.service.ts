@@ -24,7 +24,6 @@ function getWidgetTrip({ stores }: ServiceContext): WidgetTrip | null {
     isAlertSet: trip.isStartConfirmed && !trip.hasNoContacts,
     isOverdueConfirmed: trip.isOverdueConfirmed,
     isInProgress: trip.isInProgress,
-    unsentKind: trip.unsent?.kind ?? null,
     warning: trip.unsent ? UNSENT_TITLES[trip.unsent.kind] : contactWarning,
     openUrl: buildDeepLink(ACTIVE_TRIP_PATH),
     extendUrl: buildDeepLink(`${EXTEND_TRIP_PATH}?secret=${openTrip.linkSecret}`),

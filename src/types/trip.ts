@@ -60,7 +60,6 @@ export type TripPhase =
 export interface UnsentChange {
   /** Of several queued commands: back or cancel, else start, else the newest. */
   kind: CommandKind;
-  commandCount: number;
   createdAtMs: number;
   /** False during the first seconds of the first attempt, when a warning would be premature. */
   isDelayed: boolean;

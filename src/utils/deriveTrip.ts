@@ -97,7 +97,6 @@ export function deriveCurrentTrip(input: DerivationInput, nowMs: number): Curren
     unsent: mainCommand
       ? {
           kind: mainCommand.kind,
-          commandCount: commands.length,
           createdAtMs: mainCommand.createdAtMs,
           isDelayed:
             input.hasFailed ||

@@ -44,7 +44,7 @@ describe('the widget state', () => {
 
     expect(app.fakes.widgetBridge.state.trip).toMatchObject({
       deadlineAtMs: getTimeMs('14:15'),
-      unsentKind: 'extend',
+      warning: 'Your extra time isn’t confirmed yet',
     });
   });
 
