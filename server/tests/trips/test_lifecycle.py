@@ -25,8 +25,15 @@ RUNNING_STATES = {"active", "overdue"}
 ALERT_KINDS = {"overdue", "overdue_repeat", "help_called", "reopened"}
 CLOSING_KINDS_BY_STATE = {"ended": "is_back", "resolved_reached": "reached"}
 
-durations = strategies.sampled_from([timedelta(minutes=count) for count in (45, 0, 15, 200, 1500)])
+durations = strategies.sampled_from([timedelta(minutes=count) for count in (200, 0, 15, 45, 1500)])
+queue_delays = strategies.sampled_from([timedelta(minutes=count) for count in (0, 10, 300)])
 contact_indexes = strategies.integers(0, 9)
+trip_options = {
+    "grace_min": strategies.sampled_from([0, 15, 120]),
+    "send_plan": strategies.booleans(),
+    # Random steps alone rarely reach the later states within stateful_step_count.
+    "initial_state": strategies.sampled_from(["resolved_reached", "overdue", "active"]),
+}
 
 
 def require_state(*states):
@@ -66,8 +73,8 @@ class TripLifecycleMachine(RuleBasedStateMachine):
             .order_by(Delivery.sequence_number)
         ).all()
 
-    @initialize(grace_min=strategies.sampled_from([0, 15, 120]), send_plan=strategies.booleans())
-    def start_trip(self, grace_min, send_plan):
+    @initialize(**trip_options)
+    def start_trip(self, grace_min, send_plan, initial_state):
         self.return_at = get_current_time() + timedelta(minutes=30)
         response = self.traveller.start_trip(
             self.links, return_at=self.return_at, grace_min=grace_min, send_plan=send_plan
@@ -80,25 +87,27 @@ class TripLifecycleMachine(RuleBasedStateMachine):
         self.reopenable_until = None
         # The contact whose action set the current state gets no notice about it.
         self.acting_link = None
+        self.worker_mode = "sending"
+        if initial_state != "active":
+            self.advance_time(self.return_at + self.grace - get_current_time())
+            self.run_worker_and_verify()
+        if initial_state == "resolved_reached":
+            self.record_reached(contact_index=0)
 
     @require_state("ended", "cancelled", "resolved_reached")
-    @rule()
-    def start_next_trip(self):
+    @rule(**trip_options)
+    def start_next_trip(self, **options):
         self.send_and_verify_notices()
-        self.start_trip(grace_min=15, send_plan=False)
+        self.start_trip(**options)
 
-    @rule(duration=durations, is_worker_running=strategies.sampled_from([True, True, False]))
-    def advance_time(self, duration, is_worker_running):
+    @rule(duration=durations)
+    def advance_time(self, duration):
         self.time_machine.shift(duration)
-        if is_worker_running:
-            enqueue_due_notices(self.client.app.state.session_factory)
-            self.apply_deadline()
 
-    @require_state("active")
-    @rule()
-    def advance_to_deadline(self):
-        remaining_time = self.return_at + self.grace - get_current_time()
-        self.advance_time(max(remaining_time, timedelta()), is_worker_running=True)
+    @require_state(*RUNNING_STATES)
+    @rule(worker_mode=strategies.sampled_from(["sending", "enqueuing", "stopped"]))
+    def set_worker_mode(self, worker_mode):
+        self.worker_mode = worker_mode
 
     def apply_deadline(self):
         if self.state == "active" and self.is_past_deadline:
@@ -106,7 +115,7 @@ class TripLifecycleMachine(RuleBasedStateMachine):
             self.was_overdue = True
             self.acting_link = None
 
-    @rule(lead=durations, queue_delay=durations)
+    @rule(lead=durations, queue_delay=queue_delays)
     def extend_trip(self, lead, queue_delay):
         return_at = get_current_time() - queue_delay + lead
         response = self.traveller.extend_trip(self.trip_id, return_at.isoformat())
@@ -114,7 +123,7 @@ class TripLifecycleMachine(RuleBasedStateMachine):
             self.sent_commands.append(response.raise_for_status().request)
         self.postpone_return(return_at)
 
-    @rule(queue_delay=durations)
+    @rule(queue_delay=queue_delays)
     def check_in(self, queue_delay):
         checked_in_at = get_current_time() - queue_delay
         response = self.traveller.check_in(self.trip_id, checked_in_at.isoformat())
@@ -140,22 +149,20 @@ class TripLifecycleMachine(RuleBasedStateMachine):
     def record_help_called(self, contact_index):
         self.post_contact_action(contact_index, "help-called")
 
+    @require_state("overdue")
     @rule(contact_index=contact_indexes)
     def record_reached(self, contact_index):
-        link = self.post_contact_action(contact_index, "reached")
-        if self.state == "overdue":
-            self.state = "resolved_reached"
-            self.acting_link = link
-            self.reopenable_until = get_current_time() + timedelta(hours=24)
+        self.acting_link = self.post_contact_action(contact_index, "reached")
+        self.state = "resolved_reached"
+        self.reopenable_until = get_current_time() + timedelta(hours=24)
 
-    @require_state("resolved_reached", "ended")
+    @require_state("resolved_reached")
     @rule(contact_index=contact_indexes)
     def reopen_trip(self, contact_index):
         link = self.post_contact_action(contact_index, "reopen")
         if self.reopenable_until and get_current_time() < self.reopenable_until:
             self.state = "overdue"
             self.acting_link = link
-            self.reopenable_until = None
 
     @precondition(lambda self: len(self.links) < 4)
     @require_state(*RUNNING_STATES)
@@ -169,7 +176,6 @@ class TripLifecycleMachine(RuleBasedStateMachine):
     def remove_contact(self):
         self.traveller.remove_contact(self.links.pop(0)).raise_for_status()
 
-    @rule()
     def send_and_verify_notices(self):
         self.run_worker_until_idle()
         self.apply_deadline()
@@ -186,6 +192,14 @@ class TripLifecycleMachine(RuleBasedStateMachine):
             assert sent_kinds[-1] == CLOSING_KINDS_BY_STATE.get(self.state, "extended")
 
     @invariant()
+    def run_worker_and_verify(self):
+        if self.worker_mode == "sending":
+            self.send_and_verify_notices()
+        elif self.worker_mode == "enqueuing":
+            enqueue_due_notices(self.client.app.state.session_factory)
+            self.apply_deadline()
+        self.verify_stored_trip()
+
     def verify_stored_trip(self):
         query = select(Trip.state, Trip.deadline_at, Trip.ended_at.is_(None))
         stored_values = self.session.execute(query.where(Trip.id == self.trip_id)).one()
@@ -207,8 +221,8 @@ def test_contacts_are_notified_correctly_in_any_command_order(
     run_state_machine_as_test(
         partial(TripLifecycleMachine, client, session, time_machine, run_worker_until_idle),
         settings=hypothesis.settings(
-            max_examples=25,
-            stateful_step_count=30,
+            max_examples=40,
+            stateful_step_count=10,
             derandomize=True,
             deadline=None,
             suppress_health_check=list(hypothesis.HealthCheck),
