@@ -3,31 +3,49 @@
 import asyncio
 from collections.abc import AsyncIterator, Iterator
 from contextlib import AsyncExitStack, asynccontextmanager, contextmanager
-from datetime import datetime
+from datetime import timedelta
 
 import structlog
 from apscheduler.schedulers.base import BaseScheduler
 from fastapi import FastAPI
-from sqlalchemy import event
+from sqlalchemy import event, text
 from sqlalchemy.orm import Session
 
 from bydusk.adapters import Adapters
 from bydusk.adapters.email import EmailError, EmailSender
+from bydusk.clock import get_current_time
 from bydusk.database import SessionFactory, create_database_engine, create_session_factory
 from bydusk.deadlines.jobs import run_scheduler
 from bydusk.models import Channel
 from bydusk.notifications.dispatcher import Dispatcher
 from bydusk.notifications.enqueue import HAS_NEW_DELIVERIES
-from bydusk.polling import POLL_INTERVAL_SECONDS, PollingLoop
 from bydusk.settings import Settings
 from bydusk.trips.timed_notices import enqueue_due_reminders, enqueue_due_repeats
 from bydusk.trips.transitions import mark_overdue_trips
+from bydusk.worker_loop import POLL_INTERVAL_SECONDS, WorkerLoop
 
 # Below PostgreSQL's deadlock_timeout of 1 s, so that the worker, which retries, is the one to
 # abort when it and a request lock the same deliveries in different orders.
 LOCK_TIMEOUT_MS = 500
 SHUTDOWN_TIMEOUT_SECONDS = 8
 LOGIN_CHECK_INTERVAL_SECONDS = 300
+# Leases expire during a database outage although their holders are alive. The holders get this
+# long after it to record their results, before another process repeats their sends.
+OUTAGE_RECOVERY_PERIOD = timedelta(seconds=10)
+
+# The only statement of an idle iteration. min() reads each partial index, whereas with EXISTS
+# outdated statistics can make the planner scan the table.
+DUE_WORK_QUERY = text("""
+    SELECT
+        LEAST(
+            (SELECT min(deadline_at) FROM trips WHERE state = 'active'),
+            (SELECT min(next_notice_at) FROM trips),
+            (SELECT min(reminder_at) FROM trips)
+        ) <= :now AS has_due_trips,
+        (
+            SELECT min(next_attempt_at) FROM deliveries WHERE status = 'queued'
+        ) <= :now AS has_due_deliveries
+""")
 
 logger = structlog.get_logger()
 
@@ -40,51 +58,69 @@ def enqueue_due_notices(session_factory: SessionFactory) -> None:
 
 
 class Worker:
-    """One loop for due trips and one per channel, so that none can delay another."""
+    """The main loop finds due work. Each channel sends in its own loop, so none delays another."""
 
     def __init__(
         self, session_factory: SessionFactory, adapters: Adapters, settings: Settings
     ) -> None:
+        self._session_factory = session_factory
+        self.main_loop = WorkerLoop("main", self.run_iteration, is_periodic=True)
         self.dispatchers = [
-            Dispatcher(channel, session_factory, adapters, settings) for channel in Channel
+            Dispatcher(channel, session_factory, adapters, settings, self.can_take_over_leases)
+            for channel in Channel
         ]
-        self.trip_loop = PollingLoop(
-            "trips", lambda: asyncio.to_thread(enqueue_due_notices, session_factory)
-        )
-        self.loops = [self.trip_loop, *(item.polling_loop for item in self.dispatchers)]
 
-    @property
-    def last_iteration_at(self) -> datetime:
-        return min(loop.last_iteration_at for loop in self.loops)
+    async def run_iteration(self) -> None:
+        has_due_trips, has_due_deliveries = await asyncio.to_thread(self._find_due_work)
+        if has_due_deliveries:
+            self._wake_dispatchers()
+        if has_due_trips:
+            await asyncio.to_thread(enqueue_due_notices, self._session_factory)
+
+    def can_take_over_leases(self) -> bool:
+        error_at = self.main_loop.last_error_at
+        return error_at is None or get_current_time() - error_at >= OUTAGE_RECOVERY_PERIOD
 
     @contextmanager
     def wake_on_enqueue(self, session_factory: SessionFactory) -> Iterator[None]:
         """Wake the dispatchers whenever a session of session_factory commits new deliveries."""
         event_loop = asyncio.get_running_loop()
 
-        def wake_dispatchers(session: Session) -> None:
+        def handle_commit(session: Session) -> None:
             if session.info.pop(HAS_NEW_DELIVERIES, False):
-                for dispatcher in self.dispatchers:
-                    event_loop.call_soon_threadsafe(dispatcher.polling_loop.wake)
+                event_loop.call_soon_threadsafe(self._wake_dispatchers)
 
-        event.listen(session_factory, "after_commit", wake_dispatchers)
+        event.listen(session_factory, "after_commit", handle_commit)
         try:
             yield
         finally:
-            event.remove(session_factory, "after_commit", wake_dispatchers)
+            event.remove(session_factory, "after_commit", handle_commit)
 
     @asynccontextmanager
     async def run_loops(self) -> AsyncIterator[None]:
-        loop_tasks = [asyncio.create_task(loop.run()) for loop in self.loops]
+        loops = [self.main_loop, *(dispatcher.loop for dispatcher in self.dispatchers)]
+        loop_tasks = [asyncio.create_task(loop.run()) for loop in loops]
         try:
             yield
         finally:
-            for loop in self.loops:
+            for loop in loops:
                 loop.stop()
             await asyncio.gather(*loop_tasks)
             await asyncio.gather(
-                *(item.finish_sends(SHUTDOWN_TIMEOUT_SECONDS) for item in self.dispatchers)
+                *(
+                    dispatcher.finish_sends(SHUTDOWN_TIMEOUT_SECONDS)
+                    for dispatcher in self.dispatchers
+                )
             )
+
+    def _find_due_work(self) -> tuple[bool, bool]:
+        with self._session_factory() as session:
+            row = session.execute(DUE_WORK_QUERY, {"now": get_current_time()}).one()
+        return bool(row.has_due_trips), bool(row.has_due_deliveries)
+
+    def _wake_dispatchers(self) -> None:
+        for dispatcher in self.dispatchers:
+            dispatcher.loop.wake()
 
 
 async def poll_job_store(scheduler: BaseScheduler) -> None:
@@ -123,7 +159,7 @@ async def run_worker(app: FastAPI) -> AsyncIterator[None]:
         stack.enter_context(worker.wake_on_enqueue(session_factory))
         stack.enter_context(worker.wake_on_enqueue(app.state.session_factory))
         await stack.enter_async_context(worker.run_loops())
-        scheduler = await stack.enter_async_context(run_scheduler(engine, worker.trip_loop.wake))
+        scheduler = await stack.enter_async_context(run_scheduler(engine, worker.main_loop.wake))
         stack.callback(asyncio.create_task(poll_job_store(scheduler)).cancel)
         stack.callback(asyncio.create_task(monitor_smtp_login(adapters.email_sender)).cancel)
         yield

@@ -8,7 +8,7 @@ from apscheduler.job import Job
 from apscheduler.jobstores.base import BaseJobStore
 from apscheduler.jobstores.sqlalchemy import SQLAlchemyJobStore
 from apscheduler.schedulers.base import BaseScheduler
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from bydusk.models import deadline_jobs
 
@@ -33,18 +33,12 @@ class DeadlineJobStore(SQLAlchemyJobStore):  # type: ignore[misc]
 
     def get_due_jobs(self, now: datetime) -> list[Job]:
         """Coalesce the due jobs into one, as the scheduler spends a transaction on each."""
-        redundant_job_ids = (
-            select(deadline_jobs.c.id)
-            .where(deadline_jobs.c.next_run_time <= now.timestamp())
-            .order_by(deadline_jobs.c.next_run_time)
-            .offset(1)
-            .with_for_update(skip_locked=True)
-        )
-        with self.engine.begin() as connection:
-            connection.execute(
-                delete(deadline_jobs).where(deadline_jobs.c.id.in_(redundant_job_ids))
-            )
-        return cast(list[Job], super().get_due_jobs(now))
+        due_jobs: list[Job] = super().get_due_jobs(now)
+        if len(due_jobs) > 1:
+            is_due = deadline_jobs.c.next_run_time <= now.timestamp()
+            with self.engine.begin() as connection:
+                connection.execute(delete(deadline_jobs).where(is_due))
+        return due_jobs[:1]
 
     def get_next_run_time(self) -> datetime | None:
         with log_job_store_error("get_next_run_time"):

@@ -9,7 +9,7 @@ router = APIRouter(tags=["health"])
 
 @router.get("/health", responses={status.HTTP_503_SERVICE_UNAVAILABLE: {"model": HealthResponse}})
 def get_health(request: Request, response: Response, adapters: AppAdapters) -> HealthResponse:
-    last_iteration_at = request.app.state.worker.last_iteration_at
+    last_iteration_at = request.app.state.worker.main_loop.last_iteration_at
     failed_checks = find_failed_checks(
         request.app.state.session_factory, adapters.email_sender, last_iteration_at
     )

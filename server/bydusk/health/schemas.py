@@ -15,4 +15,4 @@ class HealthCheck(StrEnum):
 class HealthResponse(BaseModel):
     status: Literal["ok", "failing"]
     failed_checks: list[HealthCheck]
-    last_iteration_at: datetime = Field(description="Of this process's slowest worker loop.")
+    last_iteration_at: datetime = Field(description="Of the worker in the answering process.")

@@ -1,5 +1,5 @@
 import asyncio
-from datetime import timedelta
+from collections.abc import Callable
 
 import structlog
 
@@ -9,13 +9,10 @@ from bydusk.models import Channel
 from bydusk.notifications.claims import Claim, claim_deliveries
 from bydusk.notifications.results import SendResult, record_results
 from bydusk.notifications.sending import attempt_delivery
-from bydusk.polling import PollingLoop
 from bydusk.settings import Settings
+from bydusk.worker_loop import WorkerLoop
 
 PUSH_CONCURRENCY = 20
-# Leases expire during a database outage although their holders are alive. The holders get this
-# long after it to record their results, before any other dispatcher repeats their sends.
-OUTAGE_RECOVERY_PERIOD = timedelta(seconds=10)
 
 logger = structlog.get_logger()
 
@@ -34,16 +31,18 @@ class Dispatcher:
         session_factory: SessionFactory,
         adapters: Adapters,
         settings: Settings,
+        can_take_over_leases: Callable[[], bool],
     ) -> None:
         self._channel = channel
         self._session_factory = session_factory
         self._adapters = adapters
         self._settings = settings
+        self._can_take_over_leases = can_take_over_leases
         self._slot_count = (
             settings.smtp_connection_count if channel is Channel.EMAIL else PUSH_CONCURRENCY
         )
         self._send_tasks: set[asyncio.Task[SendResult]] = set()
-        self.polling_loop = PollingLoop(channel.value, self.run_iteration)
+        self.loop = WorkerLoop(channel.value, self.run_iteration, is_periodic=False)
 
     @property
     def is_idle(self) -> bool:
@@ -59,7 +58,7 @@ class Dispatcher:
         self._send_tasks -= finished_tasks
         for claim in claims:
             task = asyncio.create_task(attempt_delivery(claim, self._adapters, self._settings))
-            task.add_done_callback(lambda _task: self.polling_loop.wake())
+            task.add_done_callback(lambda _task: self.loop.wake())
             self._send_tasks.add(task)
             # Yield, so that the network waits of earlier sends overlap the rendering of later ones.
             await asyncio.sleep(0)
@@ -78,11 +77,10 @@ class Dispatcher:
         await asyncio.to_thread(self._record_and_claim, results, claim_limit=0)
 
     def _record_and_claim(self, results: list[SendResult], claim_limit: int) -> list[Claim]:
-        is_recovering = self.polling_loop.has_failed_within(OUTAGE_RECOVERY_PERIOD)
         with self._session_factory.begin() as session:
             record_results(session, results)
             claims = claim_deliveries(
-                session, self._channel, claim_limit, includes_expired_leases=not is_recovering
+                session, self._channel, claim_limit, self._can_take_over_leases()
             )
         if sent_count := sum(result.failure is None for result in results):
             logger.info("deliveries_sent", channel=self._channel, count=sent_count)

@@ -29,11 +29,14 @@ def test_health_fails_only_while_database_is_down(client, database_url):
         assert get_failed_checks(client) == []
 
 
-def test_health_fails_after_30_seconds_of_failing_iterations(client, monkeypatch, time_machine):
+def test_health_fails_after_30_seconds_of_failing_iterations(
+    client, session, monkeypatch, time_machine
+):
     def raise_error(_session):
         raise RuntimeError("simulated defect")
 
     monkeypatch.setattr(worker, "mark_overdue_trips", raise_error)
+    insert_active_trips(session, 1, get_current_time())
     with client:
         time_machine.move_to(get_current_time() + timedelta(seconds=31))
 

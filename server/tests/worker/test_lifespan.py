@@ -1,14 +1,12 @@
 from datetime import timedelta
-from functools import partial
 
 import pytest
 from sqlalchemy import func, select
 
-from bydusk import polling, worker
+from bydusk import worker, worker_loop
 from bydusk.clock import get_current_time
 from bydusk.models import Delivery, DeliveryStatus
 from bydusk.notifications.claims import LEASE_DURATION
-from bydusk.notifications.dispatcher import OUTAGE_RECOVERY_PERIOD
 from tests.bulk_factories import RECIPIENTS_PER_TRIP, insert_active_trips
 from tests.factories import insert_user
 from tests.notifications.support import claim_emails
@@ -17,19 +15,15 @@ from tests.trips.support import TravellerClient
 from tests.worker.support import count_deliveries, simulate_database_outage
 
 
-def run_worker_iteration(client):
-    started_at = get_current_time()
-    for loop in client.app.state.worker.loops:
-        client.portal.call(loop.wake)
-    wait_until(lambda: client.app.state.worker.last_iteration_at > started_at)
-
-
 @pytest.fixture
 def client_without_polling(client, monkeypatch):
     """A client whose worker has finished its first iteration and now runs only when woken."""
-    monkeypatch.setattr(polling, "POLL_INTERVAL_SECONDS", 3600)
+    monkeypatch.setattr(worker_loop, "POLL_INTERVAL_SECONDS", 3600)
     with client:
-        run_worker_iteration(client)
+        main_loop = client.app.state.worker.main_loop
+        started_at = get_current_time()
+        client.portal.call(main_loop.wake)
+        wait_until(lambda: main_loop.last_iteration_at > started_at)
         yield client
 
 
@@ -50,6 +44,22 @@ def test_delivery_enqueued_by_request_wakes_worker(session, client_without_polli
     assert wait_until(lambda: smtp_sink.get_messages("sam@example.com"))
 
 
+def test_poll_sends_retry_once_it_is_due(session, client, smtp_sink, time_machine):
+    smtp_sink.data_reply = "451 Try again later"
+    insert_active_trips(session, 1, get_current_time())
+    with client:
+        wait_until(
+            lambda: (
+                count_deliveries(session, DeliveryStatus.QUEUED, attempts=1) == RECIPIENTS_PER_TRIP
+            )
+        )
+        smtp_sink.data_reply = "250 OK"
+
+        time_machine.move_to(get_current_time() + timedelta(minutes=1))
+
+        assert wait_until(lambda: len(smtp_sink.messages) == RECIPIENTS_PER_TRIP)
+
+
 def test_lease_that_expired_in_outage_is_taken_over_only_after_recovery_period(
     app, client, database_url, session_factory, session, smtp_sink, time_machine
 ):
@@ -59,12 +69,12 @@ def test_lease_that_expired_in_outage_is_taken_over_only_after_recovery_period(
     with client:
         with simulate_database_outage(database_url):
             time_machine.move_to(get_current_time() + LEASE_DURATION, tick=False)
-            for loop in app.state.worker.loops:
-                wait_until(partial(loop.has_failed_within, OUTAGE_RECOVERY_PERIOD))
-        wait_until(lambda: app.state.worker.last_iteration_at == get_current_time())
+            wait_until(lambda: app.state.worker.main_loop.last_error_at == get_current_time())
+        for dispatcher in app.state.worker.dispatchers:
+            client.portal.call(dispatcher.run_iteration)
         assert session.scalar(select(func.max(Delivery.lease_expires_at))) <= get_current_time()
 
-        time_machine.shift(OUTAGE_RECOVERY_PERIOD)
+        time_machine.move_to(get_current_time() + worker.OUTAGE_RECOVERY_PERIOD, tick=True)
 
         assert wait_until(lambda: len(smtp_sink.messages) == RECIPIENTS_PER_TRIP)
 
