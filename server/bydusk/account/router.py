@@ -2,7 +2,7 @@ from fastapi import APIRouter, BackgroundTasks
 
 from bydusk.account.deletion import delete_user
 from bydusk.account.schemas import RegisterDeviceRequest, UpdateAccountRequest, UserResponse
-from bydusk.account.service import replace_device, update_user
+from bydusk.account.service import delete_device, replace_device, update_user
 from bydusk.auth.dependencies import CurrentUser, CurrentUserSession
 from bydusk.auth.refresh_tokens import revoke_sign_in
 from bydusk.dependencies import AppAdapters, AppSettings, DatabaseSession
@@ -41,3 +41,9 @@ def register_device(
     session: DatabaseSession, user_session: CurrentUserSession, body: RegisterDeviceRequest
 ) -> None:
     replace_device(session, user_session, body.push_token.lower())
+
+
+@router.delete("/account/device", status_code=204)
+def unregister_device(session: DatabaseSession, user_session: CurrentUserSession) -> None:
+    """Remove this session's device, if any, as when its notification permission is revoked."""
+    delete_device(session, user_session)

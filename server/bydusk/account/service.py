@@ -53,6 +53,12 @@ def replace_device(session: Session, user_session: UserSession, push_token: str)
     publish_user_change(session, user_session.user)
 
 
+def delete_device(session: Session, user_session: UserSession) -> None:
+    lock_user(session, user_session.user)
+    session.execute(delete(Device).where(Device.user_session_id == user_session.id))
+    publish_user_change(session, user_session.user)
+
+
 def delete_user_session(session: Session, user_session: UserSession) -> None:
     """Delete user_session and, by cascade, its device."""
     lock_user(session, user_session.user)

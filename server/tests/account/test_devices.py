@@ -61,3 +61,16 @@ def test_sign_out_removes_the_device(client, session, owner_headers):
     client.delete("/auth/session", headers=owner_headers)
 
     assert get_device_owners(session) == {}
+
+
+def test_unregistration_removes_only_the_sessions_device(client, session, owner, owner_headers):
+    register_device(client, owner_headers)
+    register_device(client, create_auth_headers(session, owner), OTHER_PUSH_TOKEN)
+
+    client.delete("/account/device", headers=owner_headers)
+
+    assert get_device_owners(session) == {OTHER_PUSH_TOKEN: owner.id}
+
+
+def test_unregistration_without_a_device_succeeds(client, owner_headers):
+    assert client.delete("/account/device", headers=owner_headers).status_code == 204
