@@ -22,7 +22,7 @@ function PositionSummary({ title, position, nowMs }: PositionSummaryProps): Reac
   const isStale = nowMs - Date.parse(position.recorded_at) > STALE_POSITION_AGE_MS;
   return (
     <View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Text variant="bodyStrong" role="heading">
           {title}
         </Text>

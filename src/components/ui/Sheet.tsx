@@ -1,11 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS } from '@/constants/theme';
 
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const ENTRY_OFFSET = 160;
@@ -87,14 +88,7 @@ export function Sheet({
                   </Text>
                 </View>
               </GestureDetector>
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                className="grow-0"
-                contentContainerClassName="gap-3 px-5 pb-2"
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
               {footer && <View className="gap-2 px-5 pt-3">{footer}</View>}
             </View>
           </Animated.View>
