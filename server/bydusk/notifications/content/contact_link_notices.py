@@ -29,7 +29,7 @@ def build_invite_content(context: InviteContext) -> NoticeContent:
                     "If they don’t, we email you their last known position and what to do next. "
                     "It could be at any hour.",
                 ],
-                button=build_invite_link(context.contact_link, "Accept or decline"),
+                button=build_invite_link(context.contact_link),
                 hints=[
                     "You don’t need an account or an app, and you can stop at any time. "
                     f"This invite lasts {INVITE_LIFETIME.days} days.",

@@ -15,18 +15,20 @@ OWNER_LINK_FOOTER = Footer("Don’t forward this email: anyone with its link can
 ACCOUNT_FOOTER = Footer("You got this email because you have a Bydusk account.")
 
 
-def build_invite_link(contact_link: ContactLink, label: str) -> Link:
-    return Link(label, f"/web/invites/{contact_link.invite_token}")
+def build_invite_link(contact_link: ContactLink) -> Link:
+    return Link("Accept or decline", f"/web/invites/{contact_link.invite_token}")
 
 
 def build_owner_link(trip: Trip, label: str = "End or extend my trip") -> Link:
     return Link(label, f"/web/trips/{trip.owner_token}")
 
 
-def build_status_link(context: ContactContext, label: str = "Open the status page") -> Link | None:
+def build_status_link(
+    context: ContactContext, label: str = "Open the status page", query: str = ""
+) -> Link | None:
     if context.is_trip_deleted:
         return None
-    return Link(label, f"/web/status/{context.trip_contact.status_token}")
+    return Link(label, f"/web/status/{context.trip_contact.status_token}{query}")
 
 
 def build_app_path(context: NoticeContext) -> str:
@@ -59,11 +61,8 @@ def build_footer(context: NoticeContext) -> Footer:
 def build_contact_footer(context: ContactContext) -> Footer:
     name = format_traveller_name(context.snapshot.trip)
     text = f"You got this email because you agreed to be {name}’s contact on Bydusk."
-    if context.is_trip_deleted:
-        return Footer(text)
-    return Footer(
-        text, build_invite_link(context.trip_contact.contact_link, "Stop being a contact")
-    )
+    # Alerts get forwarded, and invite_token would let their reader follow every later trip.
+    return Footer(text, build_status_link(context, "Stop being a contact", "?action=opt-out"))
 
 
 def build_invite_footer(contact_link: ContactLink) -> Footer:

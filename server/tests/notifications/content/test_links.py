@@ -27,8 +27,15 @@ def test_contact_notice_opens_own_status_page(render_notice, trip, contact_link,
 
 
 @pytest.mark.parametrize("kind", STATUS_LINK_KINDS)
-def test_contact_email_links_to_opt_out_page(render_notice, contact_link, kind):
-    assert_has_link(render_notice(kind).email, f"/web/invites/{contact_link.invite_token}")
+def test_contact_email_links_to_opt_out_form(render_notice, trip, contact_link, kind):
+    status_token = get_trip_contact(trip, contact_link).status_token
+
+    assert_has_link(render_notice(kind).email, f"/web/status/{status_token}?action=opt-out")
+
+
+@pytest.mark.parametrize("kind", STATUS_LINK_KINDS)
+def test_forwarded_trip_notice_does_not_reveal_invite_token(render_notice, contact_link, kind):
+    assert contact_link.invite_token not in render_notice(kind).raw_content
 
 
 def test_invite_opens_invite_page(render_notice, contact_link):
