@@ -1,7 +1,7 @@
 import hashlib
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from bydusk.clock import get_current_time
@@ -54,8 +54,22 @@ def authenticate_session_token(session: Session, session_token: str) -> UserSess
     if user_session is None:
         raise InvalidSessionError
     if user_session.expires_at < now + SESSION_LIFETIME - SESSION_RENEWAL_INTERVAL:
-        user_session.expires_at = now + SESSION_LIFETIME
+        renew_user_session(session, user_session)
     return user_session
+
+
+def renew_user_session(session: Session, user_session: UserSession) -> None:
+    """Extend expires_at, unless a concurrent request is renewing or deleting the row."""
+    unlocked_ids = (
+        select(UserSession.id)
+        .where(UserSession.id == user_session.id)
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    session.execute(
+        update(UserSession)
+        .where(UserSession.id.in_(unlocked_ids))
+        .values(expires_at=get_current_time() + SESSION_LIFETIME)
+    )
 
 
 def lock_user(session: Session, user: User) -> None:

@@ -1,9 +1,9 @@
 from datetime import timedelta
 
 import time_machine
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
-from bydusk.auth.sessions import SESSION_LIFETIME
+from bydusk.auth.sessions import SESSION_LIFETIME, authenticate_session_token
 from bydusk.clock import get_current_time
 from bydusk.models import UserSession
 from tests.factories import create_auth_headers
@@ -26,6 +26,20 @@ def test_use_extends_the_session(client, owner_headers):
         clock.shift(timedelta(days=30))
 
         assert client.get("/account", headers=owner_headers).status_code == 200
+
+
+def test_renewal_during_sign_out_raises_no_error(session_factory, session, owner, owner_headers):
+    session_token = owner_headers["Authorization"].removeprefix("Bearer ")
+    session.execute(delete(UserSession))
+
+    with (
+        time_machine.travel(get_current_time() + timedelta(days=2)),
+        session_factory.begin() as request_session,
+    ):
+        user_session = authenticate_session_token(request_session, session_token)
+        session.commit()
+
+    assert user_session.user_id == owner.id
 
 
 def test_sign_in_deletes_expired_sessions(session, post_session):
