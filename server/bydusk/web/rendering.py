@@ -83,7 +83,9 @@ def mark_elapsed_time(text: str, since: datetime | None, now: datetime) -> str:
 
 
 def prevent_time_wrapping(text: str) -> Markup:
-    return Markup(DATE_OR_TIME_PATTERN.sub(r'<span class="nowrap">\g<0></span>', escape(text)))
+    # Given a Markup string, re.sub would escape the replacement.
+    html = str(escape(text))
+    return Markup(DATE_OR_TIME_PATTERN.sub(r'<span class="nowrap">\g<0></span>', html))
 
 
 templates = Environment(

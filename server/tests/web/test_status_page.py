@@ -1,6 +1,7 @@
 from functools import partial
 
 import pytest
+from markupsafe import Markup
 
 from tests.concurrency import run_concurrently
 from tests.trips.support import get_event_kinds
@@ -12,6 +13,26 @@ pytestmark = pytest.mark.usefixtures("overdue_trip_id")
 @pytest.fixture
 def submit_form(client, status_page_path):
     return lambda action, note="": client.post(f"{status_page_path}/{action}", data={"note": note})
+
+
+@pytest.mark.parametrize("trip_overrides", [{"route_name": "<b>Ridge</b> & lake"}])
+def test_page_shows_every_text_of_the_payload(
+    client, status_page_path, get_status, upload_position
+):
+    upload_position()
+    status = get_status()
+    expected_texts = [
+        status["headline"],
+        status["summary"],
+        *status["suggested_steps"],
+        *status["dispatcher_prompts"],
+        *(fact["value"] for fact in status["plan_facts"] + status["dispatcher_facts"]),
+        *(entry["description"] for entry in status["contacts"] + status["events"]),
+    ]
+
+    page_text = Markup(client.get(status_page_path).text).striptags()
+
+    assert [text for text in expected_texts if text.replace("\n", " ") not in page_text] == []
 
 
 @pytest.mark.parametrize("action", ["reached", "help-called"])
