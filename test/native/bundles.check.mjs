@@ -30,6 +30,11 @@ describe('production bundles', () => {
       );
     });
 
+    // NativeWind bundles an empty stylesheet, without an error, if it misses the Tailwind config.
+    it(`${platform}: contains the compiled stylesheet`, () => {
+      assert.ok(fs.readFileSync(getBundlePath(platform)).includes('--surface'));
+    });
+
     it(`${platform}: is under 6 MB of Hermes bytecode`, (context) => {
       const { size } = fs.statSync(getBundlePath(platform));
       context.diagnostic(`${size} bytes`);

@@ -17,7 +17,6 @@ export function buildWidgetTrip(overrides: Partial<WidgetTrip> = {}): WidgetTrip
     isAlertSet: true,
     isOverdueConfirmed: false,
     isInProgress: true,
-    unsentKind: null,
     warning: null,
     openUrl: 'bydusk://trip/active',
     extendUrl: 'bydusk://trip/extend?secret=secret-1',
