@@ -10,6 +10,8 @@ from pydantic import AfterValidator, AwareDatetime, BeforeValidator, EmailStr, F
 
 MAX_NAME_LENGTH = 100
 MAX_NOTE_LENGTH = 500
+# NFC composes at most four code points into one, so longer text exceeds every field's max_length.
+MAX_NORMALIZED_LENGTH = 4 * MAX_NOTE_LENGTH
 MIN_INSTANT = datetime(2000, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b-\x1f\x7f-\x9f\ud800-\udfff\ufffe\uffff]")
@@ -22,11 +24,11 @@ def normalize_text(value: object) -> object:
     """Trim and NFC-normalize a string. Other types pass through to the type validator."""
     if not isinstance(value, str):
         return value
-    text = unicodedata.normalize("NFC", BIDI_CONTROL_PATTERN.sub("", value))
-    text = "\n".join(text.strip().splitlines())
+    text = "\n".join(BIDI_CONTROL_PATTERN.sub("", value).strip().splitlines())
     if CONTROL_CHARACTER_PATTERN.search(text):
         raise ValueError("contains a character that can’t be saved")
-    return text
+    # NFC takes quadratic time on a run of combining marks, and holds the GIL meanwhile.
+    return text if len(text) > MAX_NORMALIZED_LENGTH else unicodedata.normalize("NFC", text)
 
 
 def normalize_line(value: object) -> object:
