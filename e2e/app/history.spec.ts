@@ -13,7 +13,7 @@ test('deleting one of three trips leaves two and ends its status link', async ({
   await expect(await page.request.get(link.url)).toBeOK();
   await phone.signIn(traveller, '/history');
 
-  await swipeLeft(getVisibleText(page, 'Route 0'));
+  await swipeLeft(getVisibleText(page, /^Route 0$/));
   await clickButton(page, 'Delete trip');
 
   await expect(page.getByRole('button', { name: /^Route/ })).toHaveText([/^Route 1/, /^Route 2/]);
@@ -28,10 +28,10 @@ test('scrolling loads older trips', async ({ page, phone, api }) => {
     await createPastTrip(user, [contact], ageDays, { route_name: `Route ${ageDays}` });
   }
   await phone.signIn(user, '/history');
-  await getVisibleText(page, 'Route 1').hover();
+  await getVisibleText(page, /^Route 1$/).hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
-    expect(await getVisibleText(page, 'Route 35').isVisible()).toBe(true);
+    expect(await getVisibleText(page, /^Route 35$/).isVisible()).toBe(true);
   }).toPass();
 });
