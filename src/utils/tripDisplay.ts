@@ -67,14 +67,11 @@ export function describeOverdueTrip(trip: CurrentTrip, nowMs: number): Message |
   const results = describeAlertResults(details.contacts);
   const helpEvent = findLatestEvent(details, 'help_called');
   if (phase === 'helpCalled' && helpEvent) {
+    const note = helpEvent.note ? [`“${helpEvent.note}”`] : [];
     const advice = 'If you’re safe, tell them now, so they can update the emergency services.';
     return {
       title: `${helpEvent.actor} called for help at ${formatTimeWithDay(helpEvent.at, nowMs)}`,
-      message: [
-        advice,
-        ...results,
-        ...(helpEvent.note ? [`Their note: “${helpEvent.note}”`] : []),
-      ].join(' '),
+      message: [...note, advice, ...results].join(' '),
     };
   }
 

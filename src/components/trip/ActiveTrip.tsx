@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { LocationBanner } from '@/components/permissions/LocationBanner';
@@ -18,9 +19,18 @@ import { TripDialogs } from './TripDialogs';
 import { TripDetailRows, TripStatusRows } from './TripRows';
 
 export function ActiveTrip({ trip }: { trip: CurrentTrip }): ReactElement {
-  const { currentTrip } = useServices();
-  const { track, lastRecordedPosition, lastSentPosition } = useTracking();
+  const { currentTrip, queries } = useServices();
+  const { track: localTrack, lastRecordedPosition, lastSentPosition } = useTracking();
   const lastPosition = lastRecordedPosition ?? lastSentPosition;
+  // Positions that another phone, or an earlier installation, recorded.
+  const { data: earlierTrack } = useQuery({
+    ...queries.track(trip.id),
+    enabled: localTrack.length === 0 && lastSentPosition !== null,
+  });
+  const track = useMemo(
+    () => [...(earlierTrack?.points ?? []), ...localTrack],
+    [earlierTrack, localTrack],
+  );
 
   const refreshTrip = async (): Promise<void> => {
     // retryNow would send a deferred start, and a pull is no answer to "Are you back?".

@@ -1,8 +1,14 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
+
+import { TripMap } from '@/components/map/TripMap';
 
 import { buildPosition, buildTripContact, buildTripEvent } from '../../../../test/builders';
 import { advanceTime, pressButton } from '../../../../test/renderApp';
-import { renderActiveTrip, renderScenario } from '../../../../test/renderScenario';
+import {
+  buildScenarioTrip,
+  renderActiveTrip,
+  renderScenario,
+} from '../../../../test/renderScenario';
 import { getIsoTimeAt, getTimeMs, installScenarioClock } from '../../../../test/tripScenario';
 
 installScenarioClock();
@@ -10,6 +16,18 @@ installScenarioClock();
 it('shows the last position sent with its age', async () => {
   await renderActiveTrip({ last_position: buildPosition({ recorded_at: getIsoTimeAt('09:57') }) });
   expect(screen.getByText('Position sent 3 min ago')).toBeVisible();
+});
+
+it('draws the server’s track if the phone has recorded none', async () => {
+  const positions = [buildPosition({ lat: 46.51 }), buildPosition({ lat: 46.52 })];
+  const trip = buildScenarioTrip({ last_position: positions[1] });
+  await renderScenario('/trip/active', { trips: [trip], positions: { [trip.id]: positions } });
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(TripMap).props.track).toMatchObject([
+      { lat: 46.51 },
+      { lat: 46.52 },
+    ]),
+  );
 });
 
 it('opens Home if there is no current trip', async () => {

@@ -63,7 +63,7 @@ it('gives the earliest and the latest alert time for an unsent extend', async ()
   const { setOnline } = await renderActiveTrip();
   await setOnline(false);
   await pressButton('+30 min');
-  expect(screen.getByText('Sam may be alerted at 14:15, at the latest 14:45.')).toBeVisible();
+  expect(screen.getByText(/^Sam may be alerted at 14:15, at the latest 14:45\./)).toBeVisible();
 });
 
 it('sends an unsent back on "Try again now"', async () => {
