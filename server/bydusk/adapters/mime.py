@@ -4,7 +4,8 @@ email.message.EmailMessage is not used. It parses and refolds every header, whic
 time of a burst and turns a long List-Unsubscribe URL into encoded words.
 """
 
-from base64 import encodebytes
+import re
+from base64 import b64encode
 from email.header import Header
 from email.utils import format_datetime
 
@@ -14,6 +15,7 @@ from bydusk.clock import get_current_time
 CRLF = "\r\n"
 # "=_" cannot occur in base64, so no body can contain the boundary.
 BOUNDARY = "=_bydusk"
+BASE64_LINE_PATTERN = re.compile(".{1,76}", re.DOTALL)
 # RFC 5322 limits a line to 998 characters.
 MAX_UNFOLDED_SUBJECT_LENGTH = 998 - len("Subject: ")
 
@@ -63,5 +65,5 @@ def format_part(content_type: str, body: str) -> list[str]:
         f"Content-Type: {content_type}; charset=utf-8",
         "Content-Transfer-Encoding: base64",
         "",
-        encodebytes(canonical_body).decode().replace("\n", CRLF),
+        *BASE64_LINE_PATTERN.findall(b64encode(canonical_body).decode()),
     ]

@@ -1,6 +1,7 @@
 """Real server processes against real PostgreSQL and SMTP."""
 
 from datetime import timedelta
+from functools import partial
 
 from sqlalchemy import func, select, update
 
@@ -8,6 +9,7 @@ from bydusk.clock import get_current_time
 from bydusk.deadlines.jobs import DeadlineJobWriter
 from bydusk.models import Channel, ContactLink, Delivery, DeliveryStatus, deadline_jobs
 from tests.bulk_factories import CONTACTS_PER_TRIP, RECIPIENTS_PER_TRIP, insert_active_trips
+from tests.concurrency import run_concurrently
 from tests.factories import insert_device, insert_user
 from tests.processes import wait_until
 from tests.worker.support import (
@@ -71,8 +73,7 @@ def test_server_stopped_across_deadline_sends_once_on_restart(session, start_ser
 
 
 def test_four_processes_send_each_notice_once(session, start_server, smtp_sink):
-    for _ in range(4):
-        start_server(SMTP_CONNECTION_COUNT=CONNECTION_COUNT)
+    run_concurrently(*[partial(start_server, SMTP_CONNECTION_COUNT=CONNECTION_COUNT)] * 4)
     smtp_sink.hang_after(0)
 
     schedule_trips(session, BURST_TRIP_COUNT, delay_seconds=2)
