@@ -48,7 +48,8 @@ async def listen_for_changes(
                 first_attempt_event.set()
                 async for notification in connection.notifies():
                     registry.dispatch_notification(notification.channel, notification.payload)
-        except psycopg.Error as error:
+        except Exception as error:
+            # An error that escaped would cancel the lifespan, and with it the alert worker.
             logger.warning("change_listener_disconnected", error_type=type(error).__name__)
         first_attempt_event.set()
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)

@@ -3,6 +3,7 @@
 from sqlalchemy import and_, case, exists, or_
 
 from bydusk.models import (
+    RUNNING_STATES,
     ContactLink,
     ContactState,
     Delivery,
@@ -33,13 +34,40 @@ IS_UNTRUE = exists().where(
         value=Delivery.kind,
     ),
 )
-IS_ACCESS_REVOKED = and_(
-    # This kind goes to the owner; its contact_link_id identifies the contact who left.
-    Delivery.kind != NoticeKind.CONTACT_OPTED_OUT,
+# A retried "the alert is over" must not follow the alert of the traveller's next trip.
+IS_CLOSING_SUPERSEDED = and_(
+    Delivery.kind.in_([NoticeKind.IS_BACK, NoticeKind.REACHED]),
     exists().where(
-        TripContact.trip_id == Delivery.trip_id,
         TripContact.contact_link_id == Delivery.contact_link_id,
-        TripContact.revoked_at.is_not(None),
+        TripContact.alerted_at.is_not(None),
+        TripContact.trip.has(Trip.state.in_(RUNNING_STATES)),
+    ),
+)
+
+# The owner's copy says that no alert is set, which their next trip makes untrue.
+IS_OWNER_REACHED_SUPERSEDED = and_(
+    Delivery.kind == NoticeKind.REACHED,
+    Delivery.contact_link_id.is_(None),
+    exists().where(Trip.id == Delivery.trip_id, Trip.is_superseded),
+)
+
+# This kind goes to the owner; its contact_link_id identifies the contact who left.
+IS_OPT_OUT = Delivery.kind == NoticeKind.CONTACT_OPTED_OUT
+
+IS_CONTACT_REVOKED = exists().where(
+    TripContact.trip_id == Delivery.trip_id,
+    TripContact.contact_link_id == Delivery.contact_link_id,
+    TripContact.revoked_at.is_not(None),
+)
+
+IS_ACCESS_REVOKED = and_(~IS_OPT_OUT, IS_CONTACT_REVOKED)
+
+# Accepting again does not restore access to a running trip; the owner has to add the contact.
+IS_OPT_OUT_WITHDRAWN = and_(
+    IS_OPT_OUT,
+    ~IS_CONTACT_REVOKED,
+    exists().where(
+        ContactLink.id == Delivery.contact_link_id, ContactLink.state == ContactState.ACCEPTED
     ),
 )
 IS_INVITE_CLOSED = and_(
@@ -48,4 +76,11 @@ IS_INVITE_CLOSED = and_(
         ContactLink.id == Delivery.contact_link_id, ContactLink.state != ContactState.INVITED
     ),
 )
-IS_OUTDATED = or_(IS_UNTRUE, IS_ACCESS_REVOKED, IS_INVITE_CLOSED)
+IS_OUTDATED = or_(
+    IS_UNTRUE,
+    IS_CLOSING_SUPERSEDED,
+    IS_OWNER_REACHED_SUPERSEDED,
+    IS_ACCESS_REVOKED,
+    IS_OPT_OUT_WITHDRAWN,
+    IS_INVITE_CLOSED,
+)

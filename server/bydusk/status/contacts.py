@@ -42,3 +42,18 @@ def get_status_contacts(session: Session, trip: Trip) -> dict[UUID, StatusContac
         )
         for link_id, contact_name in rows
     }
+
+
+def find_alerted_link_ids(session: Session, owner_id: UUID) -> set[UUID]:
+    """Return the unrevoked contact links of the owner's overdue trip, if there is one."""
+    return set(
+        session.scalars(
+            select(TripContact.contact_link_id)
+            .join(TripContact.trip)
+            .where(
+                Trip.owner_id == owner_id,
+                Trip.state == TripState.OVERDUE,
+                TripContact.revoked_at.is_(None),
+            )
+        )
+    )

@@ -12,7 +12,7 @@ from bydusk.formatting import (
     format_utm,
 )
 from bydusk.geo import Coordinates, compute_distance_m
-from bydusk.models import Position, Trip
+from bydusk.models import Position, Trip, TripState
 from bydusk.status.projection import compute_bearing_degrees
 from bydusk.status.schemas import StatusFact
 
@@ -138,15 +138,20 @@ def list_initial_steps(traveller_name: str) -> list[str]:
     ]
 
 
-def is_help_call_current(trip: Trip, help_called_at: datetime) -> bool:
-    """Return False for a call that precedes an extend or a reopen, and may have been withdrawn."""
-    return help_called_at >= max(trip.deadline_at, trip.overdue_at or trip.deadline_at)
+def is_action_current(trip: Trip, action_at: datetime) -> bool:
+    """Return False for a contact's action during an earlier alert.
+
+    That alert has ended, so a call for help made during it may have been withdrawn.
+    """
+    if trip.state is TripState.OVERDUE and trip.overdue_at is not None:
+        return action_at >= trip.overdue_at
+    return action_at >= trip.deadline_at
 
 
 def build_suggested_steps(trip: Trip, help_called_at: datetime | None = None) -> list[str]:
     """Return the steps for an overdue trip, regardless of trip.state."""
     name = trip.owner.display_name
-    if help_called_at is None or not is_help_call_current(trip, help_called_at):
+    if help_called_at is None or not is_action_current(trip, help_called_at):
         return list_initial_steps(name)
     return [
         f"Keep trying to reach {name}.",

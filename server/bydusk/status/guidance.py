@@ -6,7 +6,7 @@ from datetime import datetime
 
 from bydusk.formatting import format_duration, format_instant
 from bydusk.models import EventKind, Trip, TripState
-from bydusk.status.facts import build_suggested_steps, is_help_call_current
+from bydusk.status.facts import build_suggested_steps, is_action_current
 from bydusk.status.schemas import StatusEvent, StatusSeverity
 
 LatestEvents = dict[EventKind, StatusEvent]
@@ -51,7 +51,7 @@ def build_active_guidance(trip: Trip, latest_events: LatestEvents, now: datetime
 
 def build_overdue_guidance(trip: Trip, latest_events: LatestEvents, now: datetime) -> Guidance:
     help_event = latest_events.get(EventKind.HELP_CALLED)
-    if help_event and is_help_call_current(trip, help_event.at):
+    if help_event and is_action_current(trip, help_event.at):
         detail = f"{help_event.actor} called for help on {help_event.time_label}."
     else:
         detail = "It may only be a delay."
@@ -84,6 +84,20 @@ def build_ended_guidance(trip: Trip, latest_events: LatestEvents, ended_at: date
         f"Nothing more. Thank you for looking out for {name}."
     ]
     return Guidance(severity, headline, f"They {verb} this trip on {time_label}.", steps)
+
+
+def build_later_alert_guidance(trip: Trip) -> Guidance:
+    """Replaces the outcome of an ended trip, which would pass for that of the open alert."""
+    name = trip.owner.display_name
+    return Guidance(
+        StatusSeverity.DANGER,
+        f"{name} is overdue on a later trip",
+        "This page is about an earlier trip, which has ended.",
+        [
+            f"Open our newest email about {name}. It has the details and the right link.",
+            f"No email? Try to reach {name}. If you can’t, call emergency services.",
+        ],
+    )
 
 
 def build_guidance(trip: Trip, events: Sequence[StatusEvent], now: datetime) -> Guidance:

@@ -9,8 +9,8 @@ from bydusk.clock import get_current_time
 from bydusk.formatting import format_decimal_degrees, format_instant
 from bydusk.models import Position, Trip, TripContact, TripState
 from bydusk.status import facts
-from bydusk.status.contacts import get_status_contacts
-from bydusk.status.guidance import build_guidance
+from bydusk.status.contacts import find_alerted_link_ids, get_status_contacts
+from bydusk.status.guidance import build_guidance, build_later_alert_guidance
 from bydusk.status.positions import get_reported_positions
 from bydusk.status.schemas import (
     ContactAction,
@@ -110,6 +110,14 @@ def add_search_details(session: Session, trip: Trip, status: StatusResponse) -> 
     status.dispatcher_prompts = facts.build_dispatcher_prompts(trip)
 
 
+def apply_later_alert_guidance(trip: Trip, status: StatusResponse) -> None:
+    guidance = build_later_alert_guidance(trip)
+    status.severity = guidance.severity
+    status.headline = guidance.headline
+    status.summary = guidance.summary
+    status.suggested_steps = guidance.steps
+
+
 def personalize_status(
     status: StatusResponse,
     viewer: TripContact,
@@ -139,10 +147,15 @@ def build_statuses(session: Session, viewers: Sequence[TripContact]) -> dict[str
         add_search_details(session, trip, status)
     is_photo_visible = is_running and has_photo(session, trip.id)
     contacts = get_status_contacts(session, trip)
-    return {
-        viewer.status_token: personalize_status(status, viewer, contacts, is_photo_visible)
-        for viewer in viewers
-    }
+    later_alert_link_ids = set() if is_running else find_alerted_link_ids(session, trip.owner_id)
+
+    statuses = {}
+    for viewer in viewers:
+        viewer_status = personalize_status(status, viewer, contacts, is_photo_visible)
+        if viewer.contact_link_id in later_alert_link_ids:
+            apply_later_alert_guidance(trip, viewer_status)
+        statuses[viewer.status_token] = viewer_status
+    return statuses
 
 
 def build_status(session: Session, viewer: TripContact) -> StatusResponse:

@@ -22,6 +22,7 @@ from bydusk.models import (
 from bydusk.models.trip import STATUS_LINK_LIFETIME
 from bydusk.notifications.enqueue import (
     Notice,
+    cancel_outdated_deliveries,
     cancel_queued_deliveries,
     enqueue_notices,
     enqueue_opt_out_notice,
@@ -71,6 +72,8 @@ def add_trip_contact(session: Session, trip: Trip, contact_link_id: UUID) -> Non
         return
 
     event = record_contact_event(session, trip, EventKind.CONTACT_ADDED, links[0])
+    # A queued notice of this contact's opt-out would precede, and so delay, their alert.
+    cancel_outdated_deliveries(session, [trip.id])
     if trip.state is TripState.OVERDUE:
         trip_contact.alerted_at = event.at
         notice = Notice(

@@ -61,6 +61,16 @@ class TestAfterAlert:
 
         assert "Call emergency services" in get_status()["suggested_steps"][2]
 
+    def test_help_call_still_counts_after_an_extend_that_leaves_the_trip_overdue(
+        self, get_status, post_contact_action, maya, sam, trip_id, set_time
+    ):
+        post_contact_action(sam, "help-called")
+        set_time("18:00")
+
+        maya.extend_trip(trip_id, "2027-10-09T16:00:00Z")
+
+        assert "Sam called for help" in get_status()["summary"]
+
     def test_extend_says_that_time_was_added(self, get_status, maya, trip_id):
         maya.extend_trip(trip_id, "2027-10-09T16:00:00Z")
 
@@ -96,3 +106,26 @@ class TestAfterAlert:
         assert get_status()["suggested_steps"] == [
             "Help was called earlier. Make sure emergency services know that Maya is back."
         ]
+
+
+class TestLinkOfEarlierTrip:
+    @pytest.fixture(autouse=True)
+    def end_earlier_trip(self, maya, trip_id):
+        maya.end_trip(trip_id).raise_for_status()
+
+    def test_reports_alert_of_later_trip(self, get_status, maya, dad, run_worker_at):
+        maya.start_trip([dad])
+        run_worker_at("14:15")
+
+        assert get_outline(get_status()) == ("danger", "Maya is overdue on a later trip", [])
+
+    def test_does_not_reveal_later_trip_that_is_on_time(self, get_status, maya, dad):
+        maya.start_trip([dad]).raise_for_status()
+
+        assert get_status()["headline"] == "Maya is back"
+
+    def test_does_not_reveal_alert_of_other_contacts(self, get_status, maya, sam, run_worker_at):
+        maya.start_trip([sam]).raise_for_status()
+        run_worker_at("14:15")
+
+        assert get_status()["headline"] == "Maya is back"

@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 
 from bydusk import worker, worker_loop
 from bydusk.clock import get_current_time
+from bydusk.live import listener
 from bydusk.models import Delivery, DeliveryStatus
 from bydusk.notifications.claims import LEASE_DURATION
 from tests.bulk_factories import RECIPIENTS_PER_TRIP, insert_active_trips
@@ -88,3 +89,15 @@ def test_shutdown_leaves_hanging_sends_queued(session, client, smtp_sink, monkey
         wait_until(lambda: len(smtp_sink.messages) == RECIPIENTS_PER_TRIP)
 
     assert count_deliveries(session, DeliveryStatus.QUEUED, attempts=0) == RECIPIENTS_PER_TRIP
+
+
+def test_defect_in_change_listener_does_not_stop_worker(session, client, smtp_sink, monkeypatch):
+    async def raise_error(_database_url):
+        raise RuntimeError("simulated defect")
+
+    monkeypatch.setattr(listener, "open_listener_connection", raise_error)
+
+    with client:
+        insert_active_trips(session, 1, get_current_time())
+
+        assert wait_until(lambda: len(smtp_sink.messages) == RECIPIENTS_PER_TRIP)

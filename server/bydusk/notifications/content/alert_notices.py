@@ -45,7 +45,9 @@ def build_overdue_repeat_content(context: ContactContext) -> NoticeContent:
     snapshot = context.snapshot
     headline = f"{format_traveller_name(snapshot.trip)} is still overdue"
     delay_label = format_duration(snapshot.now - snapshot.trip.return_at)
-    response = describe_response(snapshot, "No one has recorded reaching them or calling for help.")
+    response = describe_response(
+        snapshot, "Since the alert, no one has recorded reaching them or calling for help."
+    )
     return build_alert_content(
         context,
         subject=f"{headline} after {delay_label}: please act now",
@@ -107,10 +109,10 @@ def build_alert_content(
 
 
 def describe_response(snapshot: TripSnapshot, default: str = "It may only be a delay.") -> str:
-    """Describe the latest contact action, or return `default` if there is none."""
-    if not snapshot.contact_actions:
+    """Describe the current alert's latest contact action, or return `default` if it has none."""
+    if not snapshot.current_actions:
         return default
-    return describe_action(snapshot.trip, snapshot.contact_actions[-1])
+    return describe_action(snapshot.trip, snapshot.current_actions[-1])
 
 
 def generate_push_sentences(
@@ -140,7 +142,7 @@ def describe_other_contacts(context: ContactContext) -> str:
     other_links = [link for link in context.snapshot.contact_links if link.id != own_link_id]
     if not other_links:
         return "You are the only contact for this trip."
-    advice = "" if context.snapshot.contact_actions else " Don’t wait for them to act."
+    advice = "" if context.snapshot.current_actions else " Don’t wait for them to act."
     return f"The alert also goes to {format_contact_names(other_links)}.{advice}"
 
 
@@ -164,7 +166,8 @@ def build_action_sections(snapshot: TripSnapshot) -> list[Section]:
         Note(describe_action(snapshot.trip, action), action.note)
         for action in snapshot.contact_actions[-MAX_LISTED_ACTION_COUNT:]
     ]
-    return [Section("What has been done", notes=notes)] if notes else []
+    heading = "What has been done" if snapshot.current_actions else "During an earlier alert"
+    return [Section(heading, notes=notes)] if notes else []
 
 
 def build_dispatcher_section(snapshot: TripSnapshot) -> Section:

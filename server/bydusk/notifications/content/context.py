@@ -23,7 +23,7 @@ from bydusk.models import (
     TripEvent,
     TripPhoto,
 )
-from bydusk.status.facts import build_dispatcher_facts
+from bydusk.status.facts import build_dispatcher_facts, is_action_current
 from bydusk.status.positions import ReportedPositions, get_reported_positions
 from bydusk.status.schemas import StatusFact
 
@@ -71,6 +71,10 @@ class TripSnapshot:
         return build_dispatcher_facts(
             self.trip, self.positions.last, self.positions.last_precise, self.now
         )
+
+    @cached_property
+    def current_actions(self) -> list[TripEvent]:
+        return [event for event in self.contact_actions if is_action_current(self.trip, event.at)]
 
     def get_actions(self, kind: EventKind) -> list[TripEvent]:
         return [event for event in self.contact_actions if event.kind == kind]

@@ -178,6 +178,20 @@ def test_overdue_reports_an_earlier_help_call(render_notice, session, trip, kind
     assert_each_contains(render_notice(kind).bodies, "Sam called for help on Sat 9 Oct, 2:15 PM")
 
 
+@pytest.mark.parametrize("kind", [NoticeKind.OVERDUE, NoticeKind.OVERDUE_REPEAT])
+def test_second_alert_does_not_present_help_call_of_the_first_as_current(
+    render_notice, session, trip, time_machine, kind
+):
+    insert_event(session, trip, EventKind.HELP_CALLED)
+    trip.deadline_at = trip.overdue_at = DEADLINE_AT + timedelta(hours=2)
+    time_machine.move_to(trip.overdue_at)
+
+    notice = render_notice(kind)
+
+    assert "Sam called for help" not in notice.push.body
+    assert_each_contains(notice.email_bodies, "During an earlier alert", "Don’t wait for them")
+
+
 def test_help_called_shows_its_own_event_after_a_later_call(
     render_delivery, session, trip, contact_link
 ):
