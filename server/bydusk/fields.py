@@ -8,6 +8,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, AwareDatetime, BeforeValidator, EmailStr, Field
 
+MAX_CONTACT_COUNT = 10
 MAX_NAME_LENGTH = 100
 MAX_NOTE_LENGTH = 500
 # NFC composes at most four code points into one, so longer text exceeds every field's max_length.

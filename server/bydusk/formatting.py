@@ -1,4 +1,4 @@
-"""Text forms of instants, durations, distances and coordinates, shared by pages and notices."""
+"""Text forms of lists, instants, durations, distances and coordinates."""
 
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
@@ -17,6 +17,11 @@ COMPASS_DIRECTIONS = (
 )
 MIN_UTM_LAT = -80
 MAX_UTM_LAT = 84
+
+
+def join_phrases(phrases: list[str]) -> str:
+    *leading_phrases, last_phrase = phrases
+    return f"{', '.join(leading_phrases)} and {last_phrase}" if leading_phrases else last_phrase
 
 
 def format_zone_name(local_time: datetime) -> str:

@@ -1,7 +1,7 @@
 import httpx
 
 from bydusk.adapters import Adapters
-from bydusk.adapters.apns import ApnsCredentials, ApnsPushSender
+from bydusk.adapters.apns import ApnsPushSender
 from bydusk.adapters.apple import AppleIdentityProvider
 from bydusk.adapters.google import GoogleIdentityProvider
 from bydusk.adapters.identity import IdentityProvider
@@ -31,16 +31,9 @@ def create_identity_providers(
 def create_push_sender(settings: ProductionSettings) -> PushSender | None:
     if settings.apns is None:
         return None
-    credentials = ApnsCredentials(
-        team_id=settings.apns.team_id,
-        key_id=settings.apns.key_id,
-        private_key=settings.apns.private_key.get_secret_value(),
-        topic=settings.apns.topic,
-        use_sandbox=settings.apns.use_sandbox,
-    )
     session_factory = create_session_factory(create_database_engine(settings.common.database_url))
     # A separate client, so that a hanging weather service cannot exhaust the pushes' pool.
-    return ApnsPushSender(credentials, session_factory, httpx.AsyncClient(http2=True))
+    return ApnsPushSender(settings.apns, session_factory, httpx.AsyncClient(http2=True))
 
 
 def create_weather_source(

@@ -3,7 +3,7 @@
 import asyncio
 import hashlib
 import json
-from dataclasses import dataclass, field, replace
+from dataclasses import replace
 from datetime import timedelta
 from urllib.parse import quote
 from uuid import UUID
@@ -17,6 +17,7 @@ from bydusk.adapters.push import PushContent, PushResult
 from bydusk.clock import get_current_time
 from bydusk.database import SessionFactory
 from bydusk.models import Device
+from bydusk.settings import ApnsSettings
 
 PRODUCTION_URL = "https://api.push.apple.com"
 SANDBOX_URL = "https://api.sandbox.push.apple.com"
@@ -27,17 +28,6 @@ PUSH_LIFETIME = timedelta(days=1)
 MAX_PAYLOAD_BYTES = 4096
 
 logger = structlog.get_logger()
-
-
-@dataclass(frozen=True)
-class ApnsCredentials:
-    team_id: str
-    key_id: str
-    # The contents of the .p8 file.
-    private_key: str = field(repr=False)
-    # The app's bundle identifier.
-    topic: str
-    use_sandbox: bool
 
 
 def encode_payload(content: PushContent) -> bytes:
@@ -66,15 +56,15 @@ class ApnsPushSender:
 
     def __init__(
         self,
-        credentials: ApnsCredentials,
+        settings: ApnsSettings,
         session_factory: SessionFactory,
         http_client: httpx.AsyncClient,
     ) -> None:
-        self._credentials = credentials
+        self._settings = settings
         self._session_factory = session_factory
         self._http_client = http_client
-        self._base_url = SANDBOX_URL if credentials.use_sandbox else PRODUCTION_URL
-        self._signing_key = jwt.Key.load(credentials.private_key, "ES256")
+        self._base_url = SANDBOX_URL if settings.use_sandbox else PRODUCTION_URL
+        self._signing_key = jwt.Key.load(settings.private_key.get_secret_value(), "ES256")
         self._sign_provider_token()
 
     async def send(
@@ -130,7 +120,7 @@ class ApnsPushSender:
             content=payload,
             headers={
                 "authorization": f"bearer {self._provider_token}",
-                "apns-topic": self._credentials.topic,
+                "apns-topic": self._settings.topic,
                 "apns-push-type": "alert",
                 "apns-priority": "10",
                 # A push that is repeated after a crash replaces its first copy on the device.
@@ -142,10 +132,10 @@ class ApnsPushSender:
     def _sign_provider_token(self) -> None:
         self._token_issued_at = get_current_time()
         self._provider_token = jwt.encode(
-            {"iss": self._credentials.team_id, "iat": self._token_issued_at},
+            {"iss": self._settings.team_id, "iat": self._token_issued_at},
             self._signing_key,
             algorithm="ES256",
-            headers={"kid": self._credentials.key_id},
+            headers={"kid": self._settings.key_id},
         )
 
     def _get_push_tokens(self, user_id: UUID) -> list[str]:

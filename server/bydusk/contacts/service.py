@@ -14,13 +14,12 @@ from bydusk.contacts.invites import get_invite_state, lock_contact_link
 from bydusk.contacts.linking import find_contact_user_id
 from bydusk.contacts.schemas import ContactResponse, CreateContactRequest, InviteState
 from bydusk.errors import ConflictError, InvalidInputError, NotFoundError
+from bydusk.fields import MAX_CONTACT_COUNT
 from bydusk.models import Channel, ContactLink, ContactState, DeliveryStatus, User
 from bydusk.notifications.enqueue import enqueue_invite
 from bydusk.notifications.queries import get_channels, get_invite_statuses
 from bydusk.tokens import generate_token
 from bydusk.trips.trip_contacts import revoke_trip_access
-
-MAX_CONTACT_COUNT = 10
 
 
 def get_contact_links(session: Session, owner: User) -> Sequence[ContactLink]:

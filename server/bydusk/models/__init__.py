@@ -4,10 +4,11 @@ from bydusk.models.deadline_job import deadline_jobs
 from bydusk.models.delivery import Channel, Delivery, DeliveryStatus, NoticeKind
 from bydusk.models.position import Position
 from bydusk.models.trip import RUNNING_STATES, StartPoint, Trip, TripContact, TripPhoto, TripState
-from bydusk.models.trip_event import EventKind, TripEvent
+from bydusk.models.trip_event import CONTACT_ACTION_KINDS, EventKind, TripEvent
 from bydusk.models.user import Device, ProviderName, User, UserSession
 
 __all__ = [
+    "CONTACT_ACTION_KINDS",
     "INVITE_LIFETIME",
     "RUNNING_STATES",
     "Base",

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
@@ -20,8 +20,6 @@ class TripState(StrEnum):
 
 
 RUNNING_STATES = (TripState.ACTIVE, TripState.OVERDUE)
-# Validity of a trip's status tokens after ended_at.
-STATUS_LINK_LIFETIME = timedelta(days=7)
 
 
 class StartPoint(Base):

@@ -24,6 +24,9 @@ class EventKind(StrEnum):
     CONTACT_OPTED_OUT = "contact_opted_out"
 
 
+CONTACT_ACTION_KINDS = (EventKind.REACHED, EventKind.HELP_CALLED, EventKind.REOPENED)
+
+
 class TripEvent(Base):
     __tablename__ = "trip_events"
     __table_args__ = (UniqueConstraint("trip_id", "idempotency_key"),)

@@ -2,17 +2,12 @@
 
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session, contains_eager, joinedload
 
-from bydusk.clock import get_current_time
 from bydusk.errors import NotFoundError
 from bydusk.models import Trip, TripContact
-from bydusk.models.trip import STATUS_LINK_LIFETIME
-
-
-def build_unexpired_trip_condition() -> ColumnElement[bool]:
-    return or_(Trip.ended_at.is_(None), Trip.ended_at > get_current_time() - STATUS_LINK_LIFETIME)
+from bydusk.trips.schedule import build_unexpired_trip_condition
 
 
 def begin_snapshot(session: Session) -> None:

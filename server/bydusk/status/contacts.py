@@ -5,9 +5,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from bydusk.models import ContactLink, DeliveryStatus, Trip, TripContact, TripState
+from bydusk.models import DeliveryStatus, Trip, TripContact, TripState
 from bydusk.notifications.queries import get_alert_statuses
 from bydusk.status.schemas import StatusContact
+from bydusk.trips.trip_contacts import get_trip_contact_links
 
 ALERT_STATUS_DESCRIPTIONS = {
     DeliveryStatus.SENT: "Alert sent",
@@ -27,20 +28,14 @@ def describe_alert_status(trip: Trip, alert_status: DeliveryStatus | None) -> st
 def get_status_contacts(session: Session, trip: Trip) -> dict[UUID, StatusContact]:
     """Return the unrevoked contacts by contact link id, each with is_viewer=False."""
     alert_statuses = get_alert_statuses(session, trip)
-    rows = session.execute(
-        select(ContactLink.id, ContactLink.contact_name)
-        .join(TripContact)
-        .where(TripContact.trip_id == trip.id, TripContact.revoked_at.is_(None))
-        .order_by(ContactLink.contact_name, ContactLink.id)
-    )
     return {
-        link_id: StatusContact(
-            contact_name=contact_name,
+        link.id: StatusContact(
+            contact_name=link.contact_name,
             is_viewer=False,
-            alert_status=alert_statuses.get(link_id),
-            description=describe_alert_status(trip, alert_statuses.get(link_id)),
+            alert_status=alert_statuses.get(link.id),
+            description=describe_alert_status(trip, alert_statuses.get(link.id)),
         )
-        for link_id, contact_name in rows
+        for link in get_trip_contact_links(session, trip)
     }
 
 

@@ -6,10 +6,9 @@ from sqlalchemy.orm import Session
 
 from bydusk.clock import get_current_time
 from bydusk.errors import RateLimitError
-from bydusk.models import EventKind, TripEvent
+from bydusk.models import CONTACT_ACTION_KINDS, TripEvent
 
 MAX_CONTACT_ACTIONS_PER_HOUR = 20
-CONTACT_ACTION_KINDS = (EventKind.REACHED, EventKind.HELP_CALLED, EventKind.REOPENED)
 
 
 def check_contact_action_limit(session: Session, contact_link_id: UUID) -> None:

@@ -5,12 +5,13 @@ from datetime import timedelta
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from bydusk.models import ContactLink, EventKind, Trip, TripContact, TripEvent
+from bydusk.models import EventKind, Trip, TripEvent
 from bydusk.notifications.queries import get_alert_statuses, get_channels
 from bydusk.trips.events import get_events
 from bydusk.trips.photos import has_photo
 from bydusk.trips.positions import get_last_position
 from bydusk.trips.schemas import LabelledPoint, TripContactResponse, TripResponse, TripSummary
+from bydusk.trips.trip_contacts import get_trip_contact_links
 
 
 def build_trip_summary(trip: Trip, was_help_called: bool) -> TripSummary:
@@ -57,12 +58,7 @@ def get_planned_duration(session: Session, trip: Trip) -> timedelta:
 
 
 def get_trip_contacts(session: Session, trip: Trip) -> list[TripContactResponse]:
-    links = session.scalars(
-        select(ContactLink)
-        .join(TripContact)
-        .where(TripContact.trip_id == trip.id, TripContact.revoked_at.is_(None))
-        .order_by(ContactLink.contact_name, ContactLink.id)
-    ).all()
+    links = get_trip_contact_links(session, trip)
     channels = get_channels(session, links)
     alert_statuses = get_alert_statuses(session, trip)
     return [

@@ -2,6 +2,8 @@
 
 from datetime import UTC, datetime, timedelta
 
+from sqlalchemy import ColumnElement, or_
+
 from bydusk.clock import get_current_time
 from bydusk.errors import InvalidInputError
 from bydusk.models import Trip
@@ -11,6 +13,8 @@ MAX_RETURN_LEAD = timedelta(days=7)
 CHECK_IN_EXTENSION = timedelta(minutes=15)
 MIN_REMINDER_LEAD = timedelta(minutes=15)
 REOPEN_WINDOW = timedelta(hours=24)
+# Validity of a trip's status tokens after ended_at.
+STATUS_LINK_LIFETIME = timedelta(days=7)
 # A device timestamp further ahead of the server time than this comes from an incorrect clock.
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 # Offsets from overdue_at at which the overdue notice is repeated.
@@ -41,3 +45,7 @@ def compute_next_notice_time(overdue_at: datetime, now: datetime) -> datetime | 
 def clamp_device_time(trip: Trip, device_time: datetime) -> datetime:
     """Limit a device timestamp to the range from trip.started_at to the server time."""
     return min(max(device_time, trip.started_at), get_current_time()).astimezone(UTC)
+
+
+def build_unexpired_trip_condition() -> ColumnElement[bool]:
+    return or_(Trip.ended_at.is_(None), Trip.ended_at > get_current_time() - STATUS_LINK_LIFETIME)

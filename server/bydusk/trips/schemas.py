@@ -13,6 +13,7 @@ from pydantic import (
 )
 
 from bydusk.fields import (
+    MAX_CONTACT_COUNT,
     GraceMinutes,
     Instant,
     Latitude,
@@ -61,7 +62,7 @@ class CreateTripRequest(BaseModel):
     return_at: Instant
     grace_min: GraceMinutes
     time_zone: TimeZoneName
-    contact_link_ids: list[UUID] = Field(max_length=10)
+    contact_link_ids: list[UUID] = Field(max_length=MAX_CONTACT_COUNT)
     ended_at: Instant | None = Field(None, description="Set if the trip ended before it synced.")
     route_description: OptionalNote = None
     gear_description: OptionalNote = None

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import or_, select, update
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from bydusk.changes import publish_trip_changes
@@ -19,7 +19,6 @@ from bydusk.models import (
     TripContact,
     TripState,
 )
-from bydusk.models.trip import STATUS_LINK_LIFETIME
 from bydusk.notifications.enqueue import (
     Notice,
     cancel_outdated_deliveries,
@@ -30,6 +29,17 @@ from bydusk.notifications.enqueue import (
 from bydusk.tokens import generate_token
 from bydusk.trips.events import record_contact_event
 from bydusk.trips.locks import lock_trip, lock_trips
+from bydusk.trips.schedule import build_unexpired_trip_condition
+
+
+def get_trip_contact_links(session: Session, trip: Trip) -> Sequence[ContactLink]:
+    """Return the links whose access to the trip is not revoked, ordered by name."""
+    return session.scalars(
+        select(ContactLink)
+        .join(TripContact)
+        .where(TripContact.trip_id == trip.id, TripContact.revoked_at.is_(None))
+        .order_by(ContactLink.contact_name, ContactLink.id)
+    ).all()
 
 
 def lock_accepted_links(
@@ -84,14 +94,13 @@ def add_trip_contact(session: Session, trip: Trip, contact_link_id: UUID) -> Non
 
 def revoke_trip_access(session: Session, contact_link: ContactLink, is_opt_out: bool) -> None:
     """Revoke the status tokens and cancel the queued deliveries of a locked contact_link."""
-    now = get_current_time()
     has_access = (TripContact.contact_link_id == contact_link.id) & TripContact.revoked_at.is_(None)
     visible_trips = lock_trips(
         session,
         Trip.id.in_(select(TripContact.trip_id).where(has_access)),
-        or_(Trip.ended_at.is_(None), Trip.ended_at >= now - STATUS_LINK_LIFETIME),
+        build_unexpired_trip_condition(),
     )
-    session.execute(update(TripContact).where(has_access).values(revoked_at=now))
+    session.execute(update(TripContact).where(has_access).values(revoked_at=get_current_time()))
     cancel_queued_deliveries(session, contact_link_id=contact_link.id)
     publish_trip_changes(session, [trip.id for trip in visible_trips])
 

@@ -8,7 +8,7 @@ from bydusk.contacts.invites import get_invite_state
 from bydusk.contacts.schemas import InviteState
 from bydusk.database import match_any
 from bydusk.models import ContactLink, ContactState, Trip, TripContact, TripState, User
-from bydusk.status.access import build_unexpired_trip_condition
+from bydusk.trips.schedule import build_unexpired_trip_condition
 from bydusk.watching.schemas import PendingInvite, WatchedTraveller, WatchedTrip, WatchingResponse
 
 

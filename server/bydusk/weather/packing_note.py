@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from typing import NamedTuple
 
 from bydusk.adapters.weather import DailyForecast
+from bydusk.formatting import join_phrases
 from bydusk.weather.conditions import get_condition
 from bydusk.weather.schemas import WeatherCondition
 
@@ -53,11 +54,6 @@ def generate_advice(day: DailyForecast) -> Iterator[Advice]:
         yield Advice("strong wind", "a windproof layer")
     if day.daylight_seconds is not None and day.daylight_seconds < SHORT_DAYLIGHT_SECONDS:
         yield Advice("little daylight", "spare batteries")
-
-
-def join_phrases(phrases: list[str]) -> str:
-    *leading_phrases, last_phrase = phrases
-    return f"{', '.join(leading_phrases)} and {last_phrase}" if leading_phrases else last_phrase
 
 
 def build_packing_note(day: DailyForecast) -> str:

@@ -9,17 +9,20 @@ from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import ec
 from sqlalchemy import select
 
-from bydusk.adapters.apns import MAX_PAYLOAD_BYTES, ApnsCredentials, ApnsPushSender
+from bydusk.adapters.apns import MAX_PAYLOAD_BYTES, ApnsPushSender
 from bydusk.adapters.push import PushResult
 from bydusk.clock import get_current_time
 from bydusk.models import Device
+from bydusk.settings import ApnsSettings
 from tests.factories import insert_device, insert_user
 
 PRIVATE_KEY = ec.generate_private_key(ec.SECP256R1())
 PRIVATE_KEY_PEM = PRIVATE_KEY.private_bytes(
     serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
 ).decode()
-CREDENTIALS = ApnsCredentials("TEAM", "KEY", PRIVATE_KEY_PEM, "app.bydusk", use_sandbox=False)
+APNS_SETTINGS = ApnsSettings(
+    team_id="TEAM", key_id="KEY", private_key=PRIVATE_KEY_PEM, topic="app.bydusk"
+)
 
 
 class FakeApnsServer:
@@ -61,7 +64,7 @@ def device(session, recipient):
 @pytest.fixture
 def send_push(session_factory, apns_server, device):
     http_client = httpx.AsyncClient(transport=httpx.MockTransport(apns_server.handle_request))
-    sender = ApnsPushSender(CREDENTIALS, session_factory, http_client)
+    sender = ApnsPushSender(APNS_SETTINGS, session_factory, http_client)
 
     def send_push(body="Due back at 2:00 PM.", user_id=device.user_id):
         data = {"path": "/watching"}

@@ -13,6 +13,7 @@ from sqlalchemy.orm import Session, joinedload
 from bydusk.clock import get_current_time
 from bydusk.database import match_any
 from bydusk.models import (
+    CONTACT_ACTION_KINDS,
     RUNNING_STATES,
     ContactLink,
     Delivery,
@@ -27,7 +28,6 @@ from bydusk.status.facts import build_dispatcher_facts, is_action_current
 from bydusk.status.positions import ReportedPositions, get_reported_positions
 from bydusk.status.schemas import StatusFact
 
-CONTACT_ACTION_KINDS = (EventKind.REACHED, EventKind.HELP_CALLED, EventKind.REOPENED)
 CONTACT_LINK_NOTICE_KINDS = (NoticeKind.INVITE, NoticeKind.CONTACT_OPTED_OUT)
 
 TRIPS_QUERY = (

@@ -3,7 +3,7 @@
 import unicodedata
 from collections.abc import Sequence
 
-from bydusk.formatting import format_instant
+from bydusk.formatting import format_instant, join_phrases
 from bydusk.models import ContactLink, EventKind, Trip, TripEvent
 from bydusk.notifications.content.context import TripSnapshot
 from bydusk.notifications.content.structure import Note, Section
@@ -37,8 +37,7 @@ def format_contact_names(contact_links: Sequence[ContactLink]) -> str:
     if len(names) > MAX_LISTED_NAME_COUNT:
         listed_names = names[: MAX_LISTED_NAME_COUNT - 1]
         names = [*listed_names, f"{len(names) - len(listed_names)} others"]
-    *leading_names, last_name = names
-    return f"{', '.join(leading_names)} and {last_name}" if leading_names else last_name
+    return join_phrases(names)
 
 
 def format_route_suffix(trip: Trip) -> str:
