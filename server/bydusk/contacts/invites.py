@@ -3,6 +3,7 @@
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session, joinedload
 
+from bydusk.auth.sessions import lock_user
 from bydusk.changes import publish_contact_link_change
 from bydusk.clock import get_current_time
 from bydusk.contacts.invite_limits import enforce_acceptance_limit
@@ -96,6 +97,7 @@ def decline_invite(session: Session, link: ContactLink) -> None:
 
 def link_account(session: Session, link: ContactLink, user: User) -> None:
     """Accept the invite and set `user` as its account. A link's account is set only once."""
+    lock_user(session, user)
     lock_contact_link(session, link)
     if link.owner_id == user.id:
         raise ConflictError(

@@ -16,6 +16,8 @@ def find_contact_user_id(session: Session, owner: User, contact_email: str) -> U
         .where(User.email == contact_email, User.id != owner.id)
         .order_by(User.created_at.desc())
         .limit(1)
+        # Skips an account whose deletion commits before the link would reference it.
+        .with_for_update(read=True, key_share=True)
     )
 
 

@@ -3,7 +3,8 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from tests.factories import insert_device, insert_user
+from bydusk.account.deletion import delete_user
+from tests.factories import create_auth_headers, insert_device, insert_user
 
 
 @pytest.fixture
@@ -94,3 +95,29 @@ def test_accepted_invite_cannot_be_linked_after_14_days(
         response = client.post(f"{invite_path}/link", headers=relay_headers)
 
     assert (response.status_code, response.json()["code"]) == (409, "invite_expired")
+
+
+def test_invite_during_deletion_of_the_invited_account_succeeds(
+    session, settings, post_contact, send_blocked_request
+):
+    delete_user(session, settings, insert_user(session, "Samuel", email="sam@example.com"))
+    pending_response = send_blocked_request(post_contact)
+
+    session.commit()
+
+    assert pending_response.result().status_code == 200
+
+
+def test_linking_during_deletion_of_the_account_is_rejected(
+    client, session, settings, invite_path, send_blocked_request
+):
+    user = insert_user(session, "Samuel")
+    headers = create_auth_headers(session, user)
+    delete_user(session, settings, user)
+    pending_response = send_blocked_request(
+        lambda: client.post(f"{invite_path}/link", headers=headers)
+    )
+
+    session.commit()
+
+    assert pending_response.result().status_code == 401

@@ -1,8 +1,4 @@
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
-
-import pytest
-from sqlalchemy import text
 
 from bydusk.clock import get_current_time
 from bydusk.contacts.invites import lock_contact_link
@@ -15,7 +11,6 @@ from bydusk.trips.schemas import CreateTripRequest
 from bydusk.trips.trip_contacts import revoke_trip_access
 from tests.concurrency import run_concurrently
 from tests.factories import create_trip_payload, insert_contact_link
-from tests.processes import wait_until
 from tests.trips.support import (
     create_position_payload,
     format_timestamp,
@@ -24,25 +19,6 @@ from tests.trips.support import (
     get_recipient_names,
     get_status_path,
 )
-
-BLOCKED_LOCK_COUNT_QUERY = text("""
-    SELECT count(*) FROM pg_locks
-    WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))
-""")
-
-
-@pytest.fixture
-def send_blocked_request(session):
-    """Return a function that sends a request and returns once it waits for a lock of `session`."""
-
-    def send_blocked_request(send_request):
-        future = executor.submit(send_request)
-        wait_until(lambda: session.scalar(BLOCKED_LOCK_COUNT_QUERY))
-        return future
-
-    with ThreadPoolExecutor() as executor:
-        yield send_blocked_request
-        session.rollback()
 
 
 def create_uncommitted_trip(session, owner, link):
