@@ -18,6 +18,8 @@ def create_database_engine(database_url: str, lock_timeout_ms: int = 0) -> Engin
     options = (
         f"-c timezone=UTC -c lock_timeout={lock_timeout_ms}"
         f" -c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_SECONDS}s"
+        # Compiling a burst's statements takes longer than running them.
+        " -c jit=off"
     )
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),

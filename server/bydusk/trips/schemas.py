@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import (
     AwareDatetime,
     BaseModel,
+    BeforeValidator,
     Field,
     OnErrorOmit,
     ValidationError,
@@ -37,6 +38,13 @@ def convert_invalid_to_none(value: object, validate: ValidatorFunctionWrapHandle
 
 # For sensor data, whose errors must not reject the enclosing position or command.
 NONE_IF_INVALID = WrapValidator(convert_invalid_to_none)
+
+
+def validate_batch_size(value: object) -> object:
+    """Count the entries before validation; max_length counts only those that OnErrorOmit keeps."""
+    if isinstance(value, list) and len(value) > MAX_POSITION_BATCH_SIZE:
+        raise ValueError(f"can have at most {MAX_POSITION_BATCH_SIZE} entries")
+    return value
 
 
 class TrackPoint(BaseModel, from_attributes=True):
@@ -88,7 +96,11 @@ class AddTripContactRequest(BaseModel):
 
 
 class PositionBatchRequest(BaseModel):
-    positions: list[OnErrorOmit[PositionReport]] = Field(max_length=MAX_POSITION_BATCH_SIZE)
+    positions: Annotated[
+        list[OnErrorOmit[PositionReport]],
+        Field(max_length=MAX_POSITION_BATCH_SIZE),
+        BeforeValidator(validate_batch_size),
+    ]
 
 
 class PositionBatchResponse(BaseModel):

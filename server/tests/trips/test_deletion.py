@@ -55,3 +55,20 @@ def test_queued_closing_notices_are_sent_after_deletion(
 
     recipients = [message["To"].addresses[0].addr_spec for message in smtp_sink.messages]
     assert sorted(recipients) == sorted([sam.contact_email, dad.contact_email])
+
+
+def test_deletion_removes_start_point_that_no_other_trip_used(maya, trip_id):
+    maya.end_trip(trip_id)
+
+    maya.delete_trip(trip_id)
+
+    assert maya.get_json("/start-points") == []
+
+
+def test_deletion_keeps_start_point_of_another_trip_60_m_away(maya, sam, trip_id):
+    maya.end_trip(trip_id)
+    maya.start_trip([sam], start_point={"label": "Car park", "lat": 46.50384, "lon": -121.4798})
+
+    maya.delete_trip(trip_id).raise_for_status()
+
+    assert [point["label"] for point in maya.get_json("/start-points")] == ["Car park"]

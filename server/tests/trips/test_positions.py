@@ -122,6 +122,10 @@ def test_batch_is_limited_to_500_positions(maya, trip_id, position_count, expect
     assert maya.upload_positions(trip_id, positions).status_code == expected_status
 
 
+def test_invalid_positions_count_toward_batch_limit(maya, trip_id):
+    assert maya.upload_positions(trip_id, [{}] * 501).status_code == 422
+
+
 def test_newest_20000_positions_are_kept(session, maya, trip_id):
     insert_track(session, trip_id, 20_000, interval=timedelta(seconds=1))
 
