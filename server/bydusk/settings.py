@@ -1,6 +1,8 @@
 """Configuration. Each field is read from the variable env_prefix + name, in upper case."""
 
 import base64
+import re
+from email.utils import parseaddr
 from typing import Annotated
 from urllib.parse import urlsplit
 
@@ -8,6 +10,8 @@ from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
 from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import AfterValidator, Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+ASCII_ADDRESS_PATTERN = re.compile(r"[!-~]+@[!-~]+")
 
 
 def validate_url_scheme(url: str, *schemes: str) -> None:
@@ -23,6 +27,19 @@ def validate_database_url(url: str) -> str:
 def normalize_base_url(url: str) -> str:
     validate_url_scheme(url, "https", "http")
     return url.rstrip("/")
+
+
+def validate_origin(url: str) -> str:
+    parts = urlsplit(url)
+    if not parts.hostname or parts.path or parts.query or parts.fragment:
+        raise ValueError("must be scheme://host[:port], with no path")
+    return url
+
+
+def validate_mailbox(mailbox: str) -> str:
+    if not ASCII_ADDRESS_PATTERN.fullmatch(parseaddr(mailbox)[1]):
+        raise ValueError("must be 'Name <user@domain>' or 'user@domain', with an ASCII address")
+    return mailbox
 
 
 def normalize_private_key(private_key: SecretStr) -> SecretStr:
@@ -41,6 +58,8 @@ def validate_base64_secret(secret: SecretStr) -> SecretStr:
 Base64Secret = Annotated[SecretStr, AfterValidator(validate_base64_secret)]
 BaseUrl = Annotated[str, AfterValidator(normalize_base_url)]
 DatabaseUrl = Annotated[str, AfterValidator(validate_database_url)]
+Mailbox = Annotated[str, AfterValidator(validate_mailbox)]
+Origin = Annotated[BaseUrl, AfterValidator(validate_origin)]
 PrivateKey = Annotated[SecretStr, AfterValidator(normalize_private_key)]
 
 
@@ -53,8 +72,8 @@ class Settings(EnvironmentSettings):
 
     database_url: DatabaseUrl
     smtp_url: SecretStr
-    public_url: BaseUrl
-    mail_from: str
+    public_url: Origin
+    mail_from: Mailbox
     secret_key: SecretStr = Field(min_length=32)
     smtp_connection_count: PositiveInt = 10
     google_maps_static_key: str | None = None

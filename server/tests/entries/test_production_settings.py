@@ -83,6 +83,7 @@ def test_incomplete_group_is_an_error(monkeypatch, name, value, expected_message
     [
         "DATABASE_URL",
         "PUBLIC_URL",
+        "MAIL_FROM",
         "SECRET_KEY",
         "APPLE_PRIVATE_KEY",
         "WEATHER_URL",
@@ -96,6 +97,14 @@ def test_invalid_setting_is_named_without_its_value(monkeypatch, name):
         load_production_settings()
 
     assert "secret-value" not in str(raised.value)
+
+
+@pytest.mark.parametrize("url", ["https://", "https://example.com/app", "https://example.com?a=1"])
+def test_public_url_must_be_an_origin(monkeypatch, url):
+    monkeypatch.setenv("PUBLIC_URL", url)
+
+    with pytest.raises(ValueError, match="PUBLIC_URL is invalid"):
+        load_production_settings()
 
 
 def test_push_and_weather_are_disabled_by_default(identity_http_client):
