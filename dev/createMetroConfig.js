@@ -2,7 +2,7 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-/** `projectRoot` is an entry under dev/. Tailwind requires Metro to start in the repository root. */
+/** `projectRoot` is the directory of an entry under dev/. */
 module.exports = function createMetroConfig(projectRoot) {
   const repositoryRoot = path.resolve(projectRoot, '../..');
   const config = getDefaultConfig(projectRoot);
