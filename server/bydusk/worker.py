@@ -29,6 +29,8 @@ from bydusk.worker_loop import POLL_INTERVAL_SECONDS, WorkerLoop
 LOCK_TIMEOUT_MS = 500
 SHUTDOWN_TIMEOUT_SECONDS = 8
 LOGIN_CHECK_INTERVAL_SECONDS = 300
+# Not used for a rejected login, because relays lock an account after repeated failures.
+RELAY_RECHECK_INTERVAL_SECONDS = 10
 # Leases expire during a database outage although their holders are alive. The holders get this
 # long after it to record their results, before another process repeats their sends.
 OUTAGE_RECOVERY_PERIOD = timedelta(seconds=10)
@@ -131,13 +133,16 @@ async def poll_job_store(scheduler: BaseScheduler) -> None:
 
 
 async def monitor_smtp_login(email_sender: EmailSender) -> None:
-    """Let /health report a rejected login before an alert depends on it."""
+    """Let /health report a rejected login or an unavailable relay before an alert fails."""
     while True:
         try:
             await email_sender.check_login()
         except EmailError as error:
             logger.error("smtp_check_failed", reason=error.reason)
-        await asyncio.sleep(LOGIN_CHECK_INTERVAL_SECONDS)
+        for _ in range(round(LOGIN_CHECK_INTERVAL_SECONDS / RELAY_RECHECK_INTERVAL_SECONDS)):
+            await asyncio.sleep(RELAY_RECHECK_INTERVAL_SECONDS)
+            if email_sender.unavailable_since is not None:
+                break
 
 
 @asynccontextmanager

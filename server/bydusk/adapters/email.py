@@ -1,4 +1,5 @@
 from dataclasses import dataclass, field
+from datetime import datetime
 from typing import Protocol
 
 
@@ -23,11 +24,13 @@ class EmailError(Exception):
 class EmailSender(Protocol):
     # Whether the server rejected the login in the latest send or check_login that reached it.
     is_login_rejected: bool
+    # Since when every send and check_login has failed on the connection, TLS or sender address.
+    unavailable_since: datetime | None
 
     async def send(self, recipient: str, content: EmailContent, message_id: str) -> None:
         """Return once the server has accepted the message, or raise EmailError."""
 
     async def check_login(self) -> None:
-        """Update is_login_rejected without sending a message. Raise EmailError on any failure."""
+        """Update both attributes without sending a message. Raise EmailError on any failure."""
 
     async def aclose(self) -> None: ...

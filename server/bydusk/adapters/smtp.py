@@ -3,6 +3,7 @@ import ssl
 import time
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import datetime
 from email.utils import formataddr, parseaddr
 from typing import NamedTuple
 from urllib.parse import SplitResult, unquote, urlsplit
@@ -22,6 +23,7 @@ from email_validator import validate_email
 
 from bydusk.adapters.email import EmailContent, EmailError
 from bydusk.adapters.mime import serialize_message
+from bydusk.clock import get_current_time
 from bydusk.settings import Settings
 
 SMTP_SCHEMES = ("smtp", "smtp+starttls", "smtps")
@@ -56,6 +58,7 @@ class SmtpEmailSender:
 
     def __init__(self, settings: Settings) -> None:
         self.is_login_rejected = False
+        self.unavailable_since: datetime | None = None
         self._url = parse_smtp_url(settings.smtp_url.get_secret_value())
         self._port = self._url.port
         self._tls_context = None if self._url.scheme == "smtp" else ssl.create_default_context()
@@ -139,13 +142,23 @@ class SmtpEmailSender:
         except SMTPNotSupported as error:
             raise EmailError(error.message, is_permanent=True) from None
         except (SMTPException, OSError) as error:
+            self._record_availability(is_available=False)
             raise EmailError(f"{type(error).__name__}: {error}") from None
         self.is_login_rejected = False
+        self._record_availability(is_available=True)
+
+    def _record_availability(self, is_available: bool) -> None:
+        if is_available:
+            self.unavailable_since = None
+        elif self.unavailable_since is None:
+            self.unavailable_since = get_current_time()
 
     def _classify_reply(self, reply: SMTPResponseException) -> EmailError:
         if isinstance(reply, SMTPAuthenticationError) or reply.code in LOGIN_REPLY_CODES:
             self.is_login_rejected = True
+            self._record_availability(is_available=True)
             return EmailError(f"SMTP {reply.code}: login rejected")
         # A 5xx reply before RCPT concerns the configuration, which an operator can still correct.
         is_message_refused = isinstance(reply, SMTPRecipientRefused | SMTPDataError)
+        self._record_availability(is_available=is_message_refused)
         return EmailError(f"SMTP {reply.code}", is_message_refused and reply.code >= 500)

@@ -10,6 +10,7 @@ class HealthCheck(StrEnum):
     WORKER = "worker"
     DELIVERY_BACKLOG = "delivery_backlog"
     SMTP_LOGIN = "smtp_login"
+    SMTP_RELAY = "smtp_relay"
 
 
 class HealthResponse(BaseModel):

@@ -11,6 +11,7 @@ from bydusk.notifications.claims import has_unclaimed_delivery
 
 MAX_ITERATION_AGE = timedelta(seconds=30)
 MAX_DELIVERY_WAIT = timedelta(seconds=60)
+MAX_RELAY_OUTAGE = timedelta(seconds=60)
 
 logger = structlog.get_logger()
 
@@ -30,4 +31,7 @@ def find_failed_checks(
         failed_checks.append(HealthCheck.WORKER)
     if email_sender.is_login_rejected:
         failed_checks.append(HealthCheck.SMTP_LOGIN)
+    unavailable_since = email_sender.unavailable_since
+    if unavailable_since and get_current_time() - unavailable_since >= MAX_RELAY_OUTAGE:
+        failed_checks.append(HealthCheck.SMTP_RELAY)
     return failed_checks

@@ -20,6 +20,8 @@ class SmtpSink:
         # The messages that were answered with a data_reply other than 250.
         self.refused_messages = []
         self.data_reply = "250 OK"
+        # An error reply to MAIL.
+        self.sender_reply = None
         # Error replies to RCPT, by address.
         self.recipient_replies = {}
         # Every connection that has carried a message.
@@ -58,6 +60,12 @@ class SmtpSink:
     def close_connections(self):
         for connection in self.connections:
             self._controller.loop.call_soon_threadsafe(connection.transport.close)
+
+    async def handle_MAIL(self, _server, _session, envelope, address, _options):  # noqa: N802
+        if self.sender_reply is not None:
+            return self.sender_reply
+        envelope.mail_from = address
+        return "250 OK"
 
     async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
         if address in self.recipient_replies:

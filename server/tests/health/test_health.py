@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from pydantic import SecretStr
 
 from bydusk import worker
 from bydusk.clock import get_current_time
@@ -64,3 +65,44 @@ def test_health_fails_before_first_email_if_smtp_rejects_login(client, smtp_sink
 
     with client:
         assert wait_until(lambda: get_failed_checks(client)) == ["smtp_login"]
+
+
+@pytest.fixture
+def advance_relay_outage(adapters, time_machine):
+    """A function that waits for the first SMTP failure, then moves the time that far past it."""
+
+    def advance(outage_seconds):
+        unavailable_since = wait_until(lambda: adapters.email_sender.unavailable_since)
+        time_machine.move_to(unavailable_since + timedelta(seconds=outage_seconds), tick=False)
+
+    return advance
+
+
+def test_health_fails_until_relay_accepts_the_sender(
+    client, smtp_sink, monkeypatch, advance_relay_outage
+):
+    monkeypatch.setattr(worker, "RELAY_RECHECK_INTERVAL_SECONDS", 0.05)
+    smtp_sink.sender_reply = "553 Sender domain is not verified"
+    with client:
+        advance_relay_outage(61)
+        assert "smtp_relay" in get_failed_checks(client)
+
+        smtp_sink.sender_reply = None
+
+        assert wait_until(lambda: get_failed_checks(client) == [])
+
+
+class TestRelayWithoutRequiredTls:
+    @pytest.fixture
+    def settings(self, settings, smtp_sink):
+        smtp_url = SecretStr(smtp_sink.url.replace("smtp:", "smtp+starttls:"))
+        return settings.model_copy(update={"smtp_url": smtp_url})
+
+    @pytest.mark.parametrize(("outage_seconds", "is_failing"), [(59, False), (61, True)])
+    def test_health_fails_after_60_seconds(
+        self, client, advance_relay_outage, outage_seconds, is_failing
+    ):
+        with client:
+            advance_relay_outage(outage_seconds)
+
+            assert ("smtp_relay" in get_failed_checks(client)) is is_failing
