@@ -33,8 +33,7 @@ export default defineConfig({
   webServer: PREVIEW_URL
     ? undefined
     : {
-        command: `npx expo export --platform web && npx sirv dist --single --quiet --host 127.0.0.1 --port ${EXPORT_PORT}`,
-        cwd: 'dev/preview',
+        command: `npx expo export --platform web dev/preview && npx sirv dev/preview/dist --single --quiet --host 127.0.0.1 --port ${EXPORT_PORT}`,
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
         url: baseURL,
         timeout: 600_000,
