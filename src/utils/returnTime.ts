@@ -6,6 +6,8 @@ const DURATION_PRESETS_MIN = [60, 120, 240, 360];
 const RETURN_TIME_STEP_MIN = 5;
 const REPEAT_DURATION_STEP_MIN = 15;
 
+export const MAX_PRESET_DURATION_MIN = Math.max(...DURATION_PRESETS_MIN);
+
 /** The time durationMin after nowMs, rounded up to RETURN_TIME_STEP_MIN. */
 export function getRoundedReturnTime(nowMs: number, durationMin: number): number {
   const stepMs = RETURN_TIME_STEP_MIN * MINUTE_MS;

@@ -13,7 +13,12 @@ import { parseCoordinates } from './coordinates';
 import { formatCoordinates } from './format';
 import { createTextSchema } from './formSchemas';
 import { getDistanceMeters } from './geo';
-import { getRepeatDuration, getReturnTimeError, getRoundedReturnTime } from './returnTime';
+import {
+  getRepeatDuration,
+  getReturnTimeError,
+  getRoundedReturnTime,
+  MAX_PRESET_DURATION_MIN,
+} from './returnTime';
 
 const FIRST_TRIP_DURATION_MIN = 120;
 const SAME_POINT_DISTANCE_METERS = 100;
@@ -93,6 +98,18 @@ function resolveText(
   };
 }
 
+/** A day trip from another point must not inherit a duration of days, which would delay its alert. */
+function getDefaultDuration(
+  sourceTrip: TripResponse | null,
+  startPoint: TrackPoint | null,
+): number {
+  if (!sourceTrip) return FIRST_TRIP_DURATION_MIN;
+  const durationMin = getRepeatDuration(sourceTrip);
+  return isSamePoint(sourceTrip.start_point, startPoint)
+    ? durationMin
+    : Math.min(durationMin, MAX_PRESET_DURATION_MIN);
+}
+
 export function resolveTripDraft(edits: TripDraftEdits, sources: TripDraftSources): TripDraft {
   const { sourceTrip, contacts, recentPoints, defaultGraceMin } = sources;
   const defaultPoint = sourceTrip?.start_point ?? recentPoints[0];
@@ -101,7 +118,7 @@ export function resolveTripDraft(edits: TripDraftEdits, sources: TripDraftSource
   const startPoint = parseCoordinates(coordinatesText);
   const text = resolveText(edits, startPoint, sources);
   const { error } = tripTextSchema.safeParse(text);
-  const defaultDurationMin = sourceTrip ? getRepeatDuration(sourceTrip) : FIRST_TRIP_DURATION_MIN;
+  const defaultDurationMin = getDefaultDuration(sourceTrip, startPoint);
   const acceptedContacts = contacts.filter(({ state }) => state === 'accepted');
   const contactIds = edits.contactIds ?? getDefaultContactIds(acceptedContacts, sourceTrip);
 

@@ -43,6 +43,17 @@ describe('resolveTripDraft', () => {
     });
   });
 
+  it('repeats a five-day duration from the same start point', () => {
+    const sourceTrip = buildTrip({ planned_duration_min: 7200 });
+    expect(createDraft({}, { sourceTrip }).returnTime).toEqual({ durationMin: 7200 });
+  });
+
+  it('limits an inherited duration to six hours when the point moves away', () => {
+    const sourceTrip = buildTrip({ planned_duration_min: 7200 });
+    const draft = createDraft({ coordinatesText: '40, -105' }, { sourceTrip });
+    expect(draft.returnTime).toEqual({ durationMin: 360 });
+  });
+
   it('keeps typed text when the point moves away', () => {
     const draft = createDraft({ coordinatesText: '40, -105', routeName: 'Mesa trail' });
     expect(draft.routeName).toBe('Mesa trail');
