@@ -1,9 +1,8 @@
-"""The trip of tests.trips.conftest, as Dad sees it."""
+"""The trip of tests.fixtures.trip_scenario, as Dad sees it."""
 
 import pytest
 from PIL import Image
 
-from tests.trips.conftest import *  # noqa: F403
 from tests.trips.support import create_position_payload, encode_image, get_status_path
 
 
