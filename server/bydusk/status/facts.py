@@ -38,6 +38,14 @@ def describe_offset_from_start(trip: Trip, position: Position) -> str:
     return f"{format_distance(distance_m)} {direction} of the start point"
 
 
+def describe_end_time(trip: Trip, ended_at: datetime) -> str:
+    """Return ended_at as text, with the reason if it precedes the alert that it ended."""
+    time_label = format_instant(ended_at, trip.time_zone)
+    if trip.overdue_at is not None and ended_at < trip.overdue_at:
+        return f"{time_label}, but their phone didn’t get through until after the alert"
+    return time_label
+
+
 def build_coordinate_facts(subject: str, lat: float, lon: float) -> list[StatusFact]:
     """Return one fact per coordinate format, decimal degrees first."""
     values = {

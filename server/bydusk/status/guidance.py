@@ -6,7 +6,7 @@ from datetime import datetime
 
 from bydusk.formatting import format_duration, format_instant
 from bydusk.models import EventKind, Trip, TripState
-from bydusk.status.facts import build_suggested_steps, is_action_current
+from bydusk.status.facts import build_suggested_steps, describe_end_time, is_action_current
 from bydusk.status.schemas import StatusEvent, StatusSeverity
 
 LatestEvents = dict[EventKind, StatusEvent]
@@ -74,7 +74,7 @@ def build_reached_guidance(trip: Trip, latest_events: LatestEvents) -> Guidance:
 
 def build_ended_guidance(trip: Trip, latest_events: LatestEvents, ended_at: datetime) -> Guidance:
     name = trip.owner.display_name
-    time_label = format_instant(ended_at, trip.time_zone)
+    time_label = describe_end_time(trip, ended_at)
     # A cancel that arrives after the alert leaves the trip in the ended state.
     if trip.state is TripState.CANCELLED or EventKind.CANCEL in latest_events:
         severity, headline, verb = StatusSeverity.NEUTRAL, f"{name} didn’t go", "cancelled"

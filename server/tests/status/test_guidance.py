@@ -92,6 +92,14 @@ class TestAfterAlert:
 
         assert get_outline(get_status()) == ("success", "Maya is back", [])
 
+    @pytest.mark.parametrize(("clock_time", "is_explained"), [("13:50", True), ("14:15", False)])
+    def test_return_that_precedes_the_alert_is_explained(
+        self, get_status, maya, trip_id, clock_time, is_explained
+    ):
+        maya.end_trip(trip_id, f"2027-10-09T{clock_time}:00Z")
+
+        assert ("until after the alert" in get_status()["summary"]) is is_explained
+
     def test_late_cancel_is_not_described_as_a_return(self, get_status, maya, trip_id):
         maya.cancel_trip(trip_id)
 

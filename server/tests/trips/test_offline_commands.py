@@ -54,6 +54,17 @@ def test_replayed_back_sends_one_notice(session, maya, overdue_trip_id, run_work
     assert get_recipient_names(session, NoticeKind.IS_BACK) == ["Dad", "Sam"]
 
 
+def test_notice_of_back_queued_before_the_alert_explains_the_delay(
+    maya, sam, overdue_trip_id, run_worker_at, smtp_sink
+):
+    maya.end_trip(overdue_trip_id, format_timestamp("13:50"))
+
+    run_worker_at("14:16")
+
+    text = smtp_sink.get_messages(sam.contact_email)[-1].get_body("plain").get_content()
+    assert "6:50 AM PDT, but their phone didn’t get through until after the alert." in text
+
+
 def test_start_received_after_deadline_alerts_immediately(
     session, maya, sam, set_time, run_worker_at
 ):

@@ -20,6 +20,7 @@ from bydusk.notifications.content.phrases import (
     get_paragraphs,
 )
 from bydusk.notifications.content.structure import NoticeContent, Section
+from bydusk.status.facts import describe_end_time
 from bydusk.status.schemas import StatusSeverity
 
 
@@ -33,7 +34,7 @@ def build_is_back_content(context: ContactContext) -> NoticeContent:
         severity=StatusSeverity.SUCCESS,
         headline=f"{format_traveller_name(trip)} {statement}",
         subject_suffix="the alert is over",
-        summary=f"They told us so themselves on {format_instant(trip.ended_at, trip.time_zone)}.",
+        summary=f"They told us so themselves on {describe_end_time(trip, trip.ended_at)}.",
         outcome="The alert is over.",
     )
 
