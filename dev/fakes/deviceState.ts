@@ -1,7 +1,8 @@
 import type { BackgroundTask } from '@/adapters/backgroundTask';
 import type { AppStateMonitor, NetworkMonitor } from '@/adapters/deviceState';
+import { createAsyncEmitter } from '@/utils/asyncEmitter';
 
-import { createEmitter, createFakeState, type FakeEnvironment, type FakeState } from './fakeState';
+import { createFakeState, type FakeEnvironment, type FakeState } from './fakeState';
 
 export interface FakeNetwork extends NetworkMonitor, FakeState<{ isOnline: boolean }> {
   /** Unlike `setState`, also tells the app, as the system does for most losses of signal. */
@@ -10,7 +11,7 @@ export interface FakeNetwork extends NetworkMonitor, FakeState<{ isOnline: boole
 
 export function createFakeNetwork(environment: FakeEnvironment): FakeNetwork {
   const fake = createFakeState(environment, 'network', { isOnline: true }, ['isOnline']);
-  const changes = createEmitter<boolean>();
+  const changes = createAsyncEmitter<boolean>();
   return {
     ...fake,
     subscribe(listener) {
@@ -30,7 +31,7 @@ export interface FakeAppState extends AppStateMonitor, FakeState<{ isForeground:
 
 export function createFakeAppState(environment: FakeEnvironment): FakeAppState {
   const fake = createFakeState(environment, 'appState', { isForeground: true });
-  const changes = createEmitter<boolean>();
+  const changes = createAsyncEmitter<boolean>();
   return {
     ...fake,
     isForeground: () => fake.state.isForeground,
@@ -49,7 +50,7 @@ export interface FakeBackgroundTask extends BackgroundTask, FakeState<{ isEnable
 
 export function createFakeBackgroundTask(environment: FakeEnvironment): FakeBackgroundTask {
   const fake = createFakeState(environment, 'backgroundTask', { isEnabled: false }, ['isEnabled']);
-  const runs = createEmitter();
+  const runs = createAsyncEmitter();
   return {
     ...fake,
     setEnabled: async (isEnabled) => fake.setState({ isEnabled }),

@@ -1,5 +1,3 @@
-import type { Unsubscribe } from '@/types/subscription';
-
 export type WebStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem' | 'key' | 'length'>;
 
 export interface FakeEnvironment {
@@ -30,24 +28,6 @@ export function createFakeState<State extends object>(
         webStorage.setItem(key, JSON.stringify(Object.fromEntries(entries)));
       }
       onChange();
-    },
-  };
-}
-
-export interface Emitter<Event> {
-  subscribe(listener: (event: Event) => void | Promise<void>): Unsubscribe;
-  emit(event: Event): Promise<void>;
-}
-
-export function createEmitter<Event = void>(): Emitter<Event> {
-  const listeners = new Set<(event: Event) => void | Promise<void>>();
-  return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    async emit(event) {
-      await Promise.all([...listeners].map((listener) => listener(event)));
     },
   };
 }

@@ -1,7 +1,9 @@
+import { createAsyncEmitter } from '@/utils/asyncEmitter';
+
 import { createFakeIdentityProvider, createFakePushTokenSource } from './account';
 import { createFakeCamera } from './camera';
 import { createFakeAppState, createFakeBackgroundTask, createFakeNetwork } from './deviceState';
-import { createEmitter, type FakeEnvironment, type WebStorage } from './fakeState';
+import type { FakeEnvironment, WebStorage } from './fakeState';
 import { createFakeLocationTracker } from './location';
 import { createFakeNotifier } from './notifier';
 import { createFakeStorage, createMemoryWebStorage } from './storage';
@@ -17,7 +19,7 @@ export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
 /** Every adapter except the two components, each with controls for tests and the preview. */
 export function createFakeAdapters({ webStorage }: { webStorage?: WebStorage } = {}) {
-  const changes = createEmitter();
+  const changes = createAsyncEmitter();
   let revision = 0;
   const environment: FakeEnvironment = {
     webStorage: webStorage ?? createMemoryWebStorage(),

@@ -2,8 +2,9 @@ import type { AppStateMonitor } from '@/adapters/deviceState';
 import type { LocationTracker } from '@/adapters/location';
 import type { LocationFix, TrackingMode } from '@/types/location';
 import type { LocationPermission } from '@/types/permissions';
+import { createAsyncEmitter } from '@/utils/asyncEmitter';
 
-import { createEmitter, createFakeState, type FakeEnvironment, type FakeState } from './fakeState';
+import { createFakeState, type FakeEnvironment, type FakeState } from './fakeState';
 
 interface LocationState {
   permission: LocationPermission;
@@ -35,7 +36,7 @@ export function createFakeLocationTracker(
     'promptAnswer',
   ]);
   const { state, setState } = fake;
-  const fixes = createEmitter<LocationFix[]>();
+  const fixes = createAsyncEmitter<LocationFix[]>();
 
   function assertAvailable(): void {
     if (state.permission.status !== 'granted') throw new Error('Location permission is required');

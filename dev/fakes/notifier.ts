@@ -1,8 +1,9 @@
 import type { NotificationEvent, NotificationTrigger, Notifier } from '@/adapters/notifier';
 import type { LocalNotification } from '@/types/notification';
 import type { NotificationPermission } from '@/types/permissions';
+import { createAsyncEmitter } from '@/utils/asyncEmitter';
 
-import { createEmitter, createFakeState, type FakeEnvironment, type FakeState } from './fakeState';
+import { createFakeState, type FakeEnvironment, type FakeState } from './fakeState';
 
 const MAX_SCHEDULED_COUNT = 50;
 
@@ -36,7 +37,7 @@ export function createFakeNotifier(environment: FakeEnvironment): FakeNotifier {
     'displayed',
   ]);
   const { state, setState } = fake;
-  const events = createEmitter<NotificationEvent>();
+  const events = createAsyncEmitter<NotificationEvent>();
   const omitScheduled = (id: string): NotifierState['scheduled'] =>
     state.scheduled.filter(({ notification }) => notification.id !== id);
   const omitDisplayed = (id: string): LocalNotification[] =>

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@/constants/time';
-import { MAX_TRIP_LEAD_MS, MIN_TRIP_LEAD_MS, QUICK_EXTENSION_MINUTES } from '@/constants/trip';
+import { QUICK_EXTENSION_MINUTES } from '@/constants/trip';
 import type { CommandOutcome, CurrentTrip, TripPlan } from '@/types/trip';
+import { getExtendedTimeError, getReturnTimeError } from '@/utils/returnTime';
 
 import type { ServiceContext } from './context';
 import type { SessionService } from './session.service';
@@ -54,9 +55,8 @@ export function createCurrentTripService(
     if (getCurrentTrip()?.isInProgress) return buildRejection('You already have a trip running.');
     // Offline, the server's rejection would arrive only after the traveller has left.
     const startedAt = new Date();
-    if (Date.parse(fields.return_at) - startedAt.getTime() < MIN_TRIP_LEAD_MS) {
-      return buildRejection('Pick a return time at least 15 minutes from now.');
-    }
+    const errorMessage = getReturnTimeError(Date.parse(fields.return_at), startedAt.getTime());
+    if (errorMessage) return buildRejection(errorMessage);
     const timeZone = adapters.system.getTimeZone();
     const tripId = adapters.system.createUuid();
     const submission = sync.submitCommand(tripId, {
@@ -88,12 +88,8 @@ export function createCurrentTripService(
     const trip = getCurrentTrip();
     if (!trip?.isInProgress) return NO_TRIP_REJECTION;
     // An unsent start is sent with this time, so an invalid one would get the whole trip rejected.
-    if (returnAtMs > Date.now() + MAX_TRIP_LEAD_MS) {
-      return buildRejection('Pick a return time within the next 7 days.');
-    }
-    if (returnAtMs <= Math.max(Date.now(), trip.requestedReturnAtMs)) {
-      return buildRejection('Pick a time in the future, after your current return time.');
-    }
+    const errorMessage = getExtendedTimeError(returnAtMs, trip.requestedReturnAtMs, Date.now());
+    if (errorMessage) return buildRejection(errorMessage);
     const body = { return_at: new Date(returnAtMs).toISOString() };
     return sync.submitCommand(trip.id, { kind: 'extend', body });
   }

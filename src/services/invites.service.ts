@@ -4,7 +4,6 @@ import type { ApiClient } from './apiClient';
 
 export interface InvitesService {
   getInvite(token: string): Promise<InviteResponse>;
-  acceptInvite(token: string): Promise<InviteResponse>;
   declineInvite(token: string): Promise<InviteResponse>;
   optOut(token: string): Promise<InviteResponse>;
   /** Accepts the invite and links it to the signed-in account. */
@@ -17,7 +16,6 @@ const getInvitePath = (token: string): string => `/invites/${encodeURIComponent(
 export function createInvitesService(api: ApiClient): InvitesService {
   return {
     getInvite: (token) => api.request('GET', getInvitePath(token)),
-    acceptInvite: (token) => api.request('POST', `${getInvitePath(token)}/accept`),
     declineInvite: (token) => api.request('POST', `${getInvitePath(token)}/decline`),
     optOut: (token) => api.request('POST', `${getInvitePath(token)}/opt-out`),
     linkInvite: (token) => api.request('POST', `${getInvitePath(token)}/link`),

@@ -1,8 +1,9 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
+import { createAsyncEmitter } from '@/utils/asyncEmitter';
+
 import type { BackgroundTask } from '../backgroundTask';
-import { createAsyncEmitter } from './asyncEmitter';
 
 const TASK_NAME = 'bydusk.sync';
 // The shortest interval that either system accepts.

@@ -6,9 +6,9 @@ import { Platform } from 'react-native';
 import { FIXED_COLORS } from '@/constants/theme';
 import { SECOND_MS } from '@/constants/time';
 import type { LocationFix } from '@/types/location';
+import { createAsyncEmitter } from '@/utils/asyncEmitter';
 
 import type { LocationTracker } from '../location';
-import { createAsyncEmitter } from './asyncEmitter';
 
 const TASK_NAME = 'bydusk.location';
 

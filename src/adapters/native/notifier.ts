@@ -16,9 +16,9 @@ import { Platform } from 'react-native';
 
 import type { LocalNotification } from '@/types/notification';
 import type { PermissionStatus } from '@/types/permissions';
+import { createAsyncEmitter } from '@/utils/asyncEmitter';
 
 import type { NotificationEvent, Notifier } from '../notifier';
-import { createAsyncEmitter } from './asyncEmitter';
 import type { ErrorReporter } from './crashReporter';
 import { buildNotification, IOS_TRIP_CATEGORY } from './notificationOptions';
 

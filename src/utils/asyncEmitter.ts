@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/types/subscription';
 
-type Listener<Event> = (event: Event) => Promise<void>;
+type Listener<Event> = (event: Event) => void | Promise<void>;
 
 export interface AsyncEmitter<Event> {
   subscribe(listener: Listener<Event>): Unsubscribe;
