@@ -1,6 +1,8 @@
 import { useStore } from 'zustand';
 
 import type { CommandRejection } from '@/types/trip';
+import { describeClockSkew } from '@/utils/clockSkew';
+import type { Message } from '@/utils/tripMessages';
 
 import { useServices } from './useServices';
 
@@ -13,6 +15,7 @@ export interface SyncStatus {
   commandCount: number;
   rejection: CommandRejection | null;
   storageWarning: string | null;
+  clockWarning: Message | null;
   /** The current trip's photo, until it has been uploaded. */
   pendingPhotoUri: string | null;
 }
@@ -24,6 +27,7 @@ export function useSyncStatus(): SyncStatus {
     commandCount: useStore(tripRecord, (record) => record.commands.length),
     rejection: useStore(tripRecord, (record) => record.rejection),
     storageWarning: useStore(sync, (state) => (state.hasStorageError ? STORAGE_WARNING : null)),
+    clockWarning: describeClockSkew(useStore(sync, (state) => state.clockSkewMin)),
     pendingPhotoUri: useStore(
       tripRecord,
       ({ pendingPhotos, openTrip }) =>

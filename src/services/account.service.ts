@@ -15,6 +15,7 @@ export interface AccountService {
   updateAccount(body: UpdateAccountRequest): Promise<UserResponse>;
   deleteAccount(token: string): Promise<void>;
   registerDevice(body: RegisterDeviceRequest): Promise<void>;
+  unregisterDevice(): Promise<void>;
 }
 
 export function createAccountService(api: ApiClient): AccountService {
@@ -25,5 +26,6 @@ export function createAccountService(api: ApiClient): AccountService {
     updateAccount: (data) => api.request('PATCH', '/account', { data }),
     deleteAccount: (token) => api.requestWithToken(token, 'DELETE', '/account'),
     registerDevice: (data) => api.request('PUT', '/account/device', { data }),
+    unregisterDevice: () => api.request('DELETE', '/account/device'),
   };
 }

@@ -2,6 +2,7 @@ import { type AxiosAdapter, type AxiosRequestConfig, create, isAxiosError } from
 import { z } from 'zod';
 
 import { SECOND_MS } from '@/constants/time';
+import { getClockSkewMin } from '@/utils/clockSkew';
 
 import { ApiError } from './apiError';
 
@@ -25,6 +26,8 @@ interface ApiClientOptions {
   httpAdapter: AxiosAdapter;
   getToken(): string | null;
   onUnauthorized(): void;
+  /** Called after each successful response that has a Date header. */
+  onClockSkew(skewMin: number): void;
 }
 
 function buildAuthHeaders(token: string | null): Record<string, string> {
@@ -43,7 +46,7 @@ function convertError(error: unknown): unknown {
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
-  const { apiUrl, httpAdapter, getToken, onUnauthorized } = options;
+  const { apiUrl, httpAdapter, getToken, onUnauthorized, onClockSkew } = options;
   const client = create({
     baseURL: apiUrl,
     adapter: httpAdapter,
@@ -55,10 +58,15 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   async function send<Body>(token: string | null, config: AxiosRequestConfig): Promise<Body> {
     const headers = { ...config.headers, ...buildAuthHeaders(token) };
+    const sentAtMs = Date.now();
     const response = await client.request<Body>({ ...config, headers }).catch((error: unknown) => {
       throw convertError(error);
     });
     if (response.status !== 204 && !response.data) throw new ApiError({ status: response.status });
+    const serverTimeMs = Date.parse(String(response.headers.date));
+    if (!Number.isNaN(serverTimeMs)) {
+      onClockSkew(getClockSkewMin({ serverTimeMs, sentAtMs, receivedAtMs: Date.now() }));
+    }
     return response.data;
   }
 

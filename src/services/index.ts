@@ -56,6 +56,11 @@ export function createServices(options: ServiceOptions): Services {
     httpAdapter: transport.httpAdapter,
     getToken: () => stores.session.getState().token,
     onUnauthorized: () => void session.expireSession(),
+    onClockSkew(clockSkewMin) {
+      if (clockSkewMin !== stores.sync.getState().clockSkewMin) {
+        stores.sync.setState({ clockSkewMin });
+      }
+    },
   });
   const endpoints = createEndpoints(api);
   const context: ServiceContext = {

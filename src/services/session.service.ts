@@ -4,6 +4,7 @@ import type { SerialTask } from '@/utils/serialTask';
 
 import { buildStatusNotification } from './commandNotifications';
 import type { ServiceContext } from './context';
+import { createDeviceRegistrationTask } from './deviceRegistration';
 import { createRevocationQueue } from './sessionRevocation';
 import type { UserData } from './userData';
 import { decodeValue, encodeValue } from './versionedJson';
@@ -31,7 +32,7 @@ export interface SessionService {
   restoreSession(): Promise<void>;
   /** Handles a 401 response. Never rejects. */
   expireSession(): Promise<void>;
-  /** Revokes ended sessions, refreshes the user and registers the push token. Never rejects. */
+  /** Revokes ended sessions, refreshes the user and the push registration. Never rejects. */
   refreshSession(): Promise<void>;
 }
 
@@ -43,7 +44,7 @@ export function createSessionService(
   const { adapters, endpoints, stores, reportError } = context;
   const { notifier, secureStorage } = adapters;
   const revocations = createRevocationQueue(context);
-  let registeredSessionToken: string | null = null;
+  const updateDeviceRegistration = createDeviceRegistrationTask(context);
 
   function saveSession(session: StoredSession): Promise<void> {
     stores.session.setState({ ...session, isExpired: false });
@@ -72,19 +73,10 @@ export function createSessionService(
 
   async function refreshUser(): Promise<void> {
     const cachedUser = stores.session.getState().user;
+    if (!cachedUser) return;
     const user = await endpoints.account.getAccount();
     // A change made while the request was in flight is newer than its response.
     if (cachedUser === stores.session.getState().user) await updateCachedUser(user);
-  }
-
-  async function registerDevice(): Promise<void> {
-    const { token } = stores.session.getState();
-    const isPermitted = stores.permissions.getState().notifications.status === 'granted';
-    // Without permission a push is never displayed, so push must not count as a channel.
-    if (!isPermitted || token === registeredSessionToken) return;
-    const pushToken = await adapters.pushToken.getToken();
-    if (pushToken) await endpoints.account.registerDevice({ push_token: pushToken });
-    registeredSessionToken = token;
   }
 
   return {
@@ -129,10 +121,10 @@ export function createSessionService(
       }
     },
     async refreshSession() {
-      const tasks = stores.session.getState().user ? [refreshUser(), registerDevice()] : [];
       await Promise.all([
         revocations.revokeTokens(),
-        ...tasks.map((task) => task.catch(reportError)),
+        refreshUser().catch(reportError),
+        updateDeviceRegistration(),
       ]);
     },
   };

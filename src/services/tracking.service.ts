@@ -4,6 +4,7 @@ import type { LocationFix, TrackingMode } from '@/types/location';
 import {
   convertFixToPosition,
   getElapsedMs,
+  isFutureDated,
   isSampleDue,
   SAMPLE_INTERVAL_MS,
 } from '@/utils/positionSampling';
@@ -53,12 +54,18 @@ export function createTrackingService(
     if (stores.tracking.getState().hasNoFix !== hasNoFix) stores.tracking.setState({ hasNoFix });
   }
 
+  /** Ignores a position recorded before the clock was set back, which would block every fix. */
+  function getPreviousPosition(): PositionReport | null {
+    const position = stores.tracking.getState().lastRecordedPosition;
+    return position && isFutureDated(Date.parse(position.recorded_at), Date.now())
+      ? null
+      : position;
+  }
+
   // iOS sends no update while the phone is stationary, so the 5-minute sample is requested.
   function scheduleSample(): void {
-    const { lastRecordedPosition } = stores.tracking.getState();
-    const ageMs = lastRecordedPosition
-      ? Date.now() - Date.parse(lastRecordedPosition.recorded_at)
-      : 0;
+    const previous = getPreviousPosition();
+    const ageMs = previous ? Date.now() - Date.parse(previous.recorded_at) : 0;
     sampleTimer.start(() => requestFix(true), SAMPLE_INTERVAL_MS - (ageMs % SAMPLE_INTERVAL_MS));
   }
 
@@ -73,7 +80,7 @@ export function createTrackingService(
       // The system may deliver a cached fix from before the trip, such as the traveller's home.
       if (!position || fix.timestampMs < trip.startedAtMs) continue;
       setNoFix(false);
-      const previous = stores.tracking.getState().lastRecordedPosition;
+      const previous = getPreviousPosition();
       if (previous && getElapsedMs(previous, position) <= 0) continue;
       latestPosition = { ...position, battery_level: batteryLevel ?? null };
       if (!previous || isForced || isSampleDue(previous, position)) {

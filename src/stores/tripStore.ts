@@ -16,6 +16,8 @@ export interface SyncState {
   hasFailed: boolean;
   /** Some state exists only in memory, because a write failed. */
   hasStorageError: boolean;
+  /** Minutes by which this phone's clock was ahead of the server's at the last response. */
+  clockSkewMin: number;
   startDeferredUntilMs: number | null;
 }
 
@@ -23,6 +25,7 @@ export const IDLE_SYNC_STATE: SyncState = {
   isSending: false,
   hasFailed: false,
   hasStorageError: false,
+  clockSkewMin: 0,
   startDeferredUntilMs: null,
 };
 

@@ -11,6 +11,11 @@ const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 // A fix of unknown accuracy is reported as approximate, never as exact.
 const UNKNOWN_ACCURACY_METERS = 5000;
 
+/** The server drops a position with such a timestamp. */
+export function isFutureDated(timestampMs: number, nowMs: number): boolean {
+  return timestampMs > nowMs + MAX_CLOCK_SKEW_MS;
+}
+
 /** Returns null for a fix that the server would drop. iOS marks those by a negative accuracy. */
 export function convertFixToPosition(fix: LocationFix, nowMs: number): PositionReport | null {
   const accuracyMeters = fix.accuracyMeters ?? UNKNOWN_ACCURACY_METERS;
@@ -19,7 +24,7 @@ export function convertFixToPosition(fix: LocationFix, nowMs: number): PositionR
     Math.abs(fix.lon) <= 180 &&
     accuracyMeters >= 0 &&
     accuracyMeters <= 1_000_000 &&
-    fix.timestampMs <= nowMs + MAX_CLOCK_SKEW_MS;
+    !isFutureDated(fix.timestampMs, nowMs);
   if (!isValid) return null;
   return {
     lat: fix.lat,

@@ -31,7 +31,14 @@ export function createAccountRoutes(data: ApiData): Routes {
       Object.assign(data, { sessionTokens: [], contacts: [], trips: [], startPoints: [] });
       return NO_CONTENT;
     },
-    'PUT /account/device': () => NO_CONTENT,
+    'PUT /account/device': ({ body }) => {
+      data.pushToken = body.push_token;
+      return NO_CONTENT;
+    },
+    'DELETE /account/device': () => {
+      data.pushToken = null;
+      return NO_CONTENT;
+    },
     'GET /contacts': () => jsonResponse(data.contacts),
     'POST /contacts': ({ body }) => {
       const contact = buildContact({ ...body, state: 'invited' });
@@ -81,7 +88,6 @@ export function createWatchingRoutes(data: ApiData): Routes {
   return {
     'GET /watching': () => jsonResponse(data.watching),
     'GET /invites/:id': ({ id }) => (data.invites[id] ? jsonResponse(data.invites[id]) : NOT_FOUND),
-    'POST /invites/:id/accept': createInviteHandler('accepted'),
     'POST /invites/:id/link': createInviteHandler('accepted'),
     'POST /invites/:id/decline': createInviteHandler('declined'),
     'POST /invites/:id/opt-out': createInviteHandler('opted_out'),

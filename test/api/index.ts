@@ -54,6 +54,7 @@ export function createInMemoryApi(initialData: Partial<ApiData> = {}) {
   const data: ApiData = {
     user: buildUser(),
     sessionTokens: [],
+    pushToken: null,
     contacts: [buildContact()],
     trips: [],
     positions: {},
@@ -72,6 +73,7 @@ export function createInMemoryApi(initialData: Partial<ApiData> = {}) {
   const sockets = createSocketServer(data);
   const requests: ApiRequest[] = [];
   let overrides: { pattern: string; handler: Override }[] = [];
+  let clockOffsetMs = 0;
 
   function parseRequest(config: InternalAxiosRequestConfig): ApiRequest {
     const method = String(config.method).toUpperCase();
@@ -97,8 +99,9 @@ export function createInMemoryApi(initialData: Partial<ApiData> = {}) {
     const response = isAuthorized
       ? routes[request.route]?.(request)
       : errorResponse(401, 'Sign in again.');
+    const headers = { date: new Date(Date.now() + clockOffsetMs).toUTCString() };
     // Copied, so that a delayed response does not reflect later changes to `data`.
-    return JSON.parse(JSON.stringify(response));
+    return { ...JSON.parse(JSON.stringify(response)), headers };
   }
 
   const httpAdapter: AxiosAdapter = async (config) => {
@@ -107,7 +110,11 @@ export function createInMemoryApi(initialData: Partial<ApiData> = {}) {
     const override = overrides.findLast(({ pattern }) =>
       matchesRoute(pattern, `${request.method} ${request.path}`),
     );
-    const { status, body } = await waitForResponse(
+    const {
+      status,
+      body,
+      headers = {},
+    } = await waitForResponse(
       override ? override.handler(request, () => handleRequest(request)) : handleRequest(request),
       config,
     );
@@ -115,7 +122,7 @@ export function createInMemoryApi(initialData: Partial<ApiData> = {}) {
     if (status === NETWORK_FAILURE.status)
       throw new AxiosError('Network Error', 'ERR_NETWORK', config);
     const text = typeof body === 'string' ? body : (JSON.stringify(body) ?? '');
-    const response = { status, statusText: '', data: text, headers: {}, config };
+    const response = { status, statusText: '', data: text, headers, config };
     if (status >= 400) throw new AxiosError('Request failed', undefined, config, null, response);
     return response;
   };
@@ -139,6 +146,10 @@ export function createInMemoryApi(initialData: Partial<ApiData> = {}) {
       return () => {
         overrides = overrides.filter((candidate) => candidate !== override);
       };
+    },
+    /** Sets the Date header of later responses `offsetMs` after the phone's time. */
+    setClockOffset(offsetMs: number) {
+      clockOffsetMs = offsetMs;
     },
     /** Changes the newest trip, as a contact, the deadline or the owner link would. */
     updateTrip(changes: Partial<TripResponse>) {

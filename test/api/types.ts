@@ -13,6 +13,7 @@ import type {
 export interface ApiData {
   user: UserResponse;
   sessionTokens: string[];
+  pushToken: string | null;
   contacts: ContactResponse[];
   /** Newest first. */
   trips: TripResponse[];
@@ -43,6 +44,7 @@ export interface ApiRequest {
 export interface ApiResponse {
   status: number;
   body?: unknown;
+  headers?: Record<string, string>;
 }
 
 export type Routes = Record<string, (request: ApiRequest) => ApiResponse>;

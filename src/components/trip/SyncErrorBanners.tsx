@@ -5,10 +5,10 @@ import { Banner } from '@/components/ui/Banner';
 import { useServices } from '@/hooks/useServices';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
-/** A rejected command and full storage, either of which can outlast the trip. */
+/** A rejected command, full storage and an incorrect clock, each of which can outlast the trip. */
 export function SyncErrorBanners(): ReactElement {
   const { currentTrip } = useServices();
-  const { rejection, storageWarning } = useSyncStatus();
+  const { rejection, storageWarning, clockWarning } = useSyncStatus();
   return (
     <>
       {rejection && (
@@ -23,6 +23,7 @@ export function SyncErrorBanners(): ReactElement {
       {storageWarning !== null && (
         <Banner tone="danger" title="Bydusk can’t save to this phone" message={storageWarning} />
       )}
+      {clockWarning && <Banner tone="warning" {...clockWarning} />}
     </>
   );
 }

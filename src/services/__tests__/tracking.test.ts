@@ -179,6 +179,17 @@ describe('sampling', () => {
     expect(app.getServerPositions().map((position) => position.accuracy_m)).toEqual([1400, 8]);
   });
 
+  it('continues after a clock that was ahead is corrected', async () => {
+    const app = await createTripScenario();
+    jest.setSystemTime(getTimeMs('13:00'));
+    await app.emitFixAt(0);
+    jest.setSystemTime(getTimeMs('10:01'));
+
+    await app.emitFixAt(300);
+
+    expect(getRecordedTimes(app)).toContain(getIsoTimeAt('10:01'));
+  });
+
   it('includes the battery level', async () => {
     const app = await createTripScenario();
     app.fakes.location.setState({ batteryLevel: 0.07 });
