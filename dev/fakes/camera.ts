@@ -32,5 +32,6 @@ export function createFakeCamera(environment: FakeEnvironment): FakeCamera {
       return new Blob([bytes], { type: 'image/png' });
     },
     deletePhoto: async () => setState({ fileCount: Math.max(0, state.fileCount - 1) }),
+    deleteAllPhotos: async () => setState({ fileCount: 0 }),
   };
 }

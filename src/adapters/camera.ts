@@ -11,4 +11,6 @@ export interface Camera {
   createUploadPart(uri: string): Promise<Blob | null>;
   /** Succeeds if the file no longer exists. */
   deletePhoto(uri: string): Promise<void>;
+  /** Includes the photo of a form that was open when the process ended. */
+  deleteAllPhotos(): Promise<void>;
 }

@@ -22,13 +22,10 @@ export function createUserData(
   positions: PositionQueue,
   queryCache: QueryCache,
 ): UserData {
-  const readTripRecord = (userId: string): Promise<TripRecord | null> =>
-    persistence.read(getUserKey(userId, TRIP_RECORD_KEY));
-
   return {
     async load(userId) {
       const [record, preferences, chunks] = await Promise.all([
-        readTripRecord(userId),
+        persistence.read<TripRecord>(getUserKey(userId, TRIP_RECORD_KEY)),
         persistence.read<Preferences>(getUserKey(userId, PREFERENCES_KEY)),
         persistence.readAll<PositionChunk>(getUserKey(userId, POSITION_KEY_PREFIX)),
       ]);
@@ -45,9 +42,8 @@ export function createUserData(
       return queryCache.clear();
     },
     async erase(userId) {
-      const photos = (await readTripRecord(userId))?.pendingPhotos ?? [];
       await Promise.all([
-        ...photos.map((photo) => adapters.camera.deletePhoto(photo.uri)),
+        adapters.camera.deleteAllPhotos(),
         persistence.removeAll(getUserKey(userId, '')),
       ]);
     },

@@ -46,4 +46,8 @@ export const camera: Camera = {
     const file = getStoredFile(uri);
     if (file.exists) file.delete();
   },
+  async deleteAllPhotos() {
+    const photos = Paths.document.list().filter(({ uri }) => uri.endsWith('.jpg'));
+    photos.forEach((photo) => photo.delete());
+  },
 };

@@ -70,3 +70,12 @@ it('has no upload part for a deleted photo', async () => {
   await camera.deletePhoto(uri);
   expect(await camera.createUploadPart(uri)).toBeNull();
 });
+
+it('deletes every photo and no other document', async () => {
+  prepareCamera();
+  await camera.takePhoto();
+  const otherFile = new File(Paths.document, 'other.json');
+  otherFile.create();
+  await camera.deleteAllPhotos();
+  expect(Paths.document.list().map(({ uri }) => uri)).toEqual([otherFile.uri]);
+});
