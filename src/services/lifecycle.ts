@@ -53,13 +53,15 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
     if (isEnabled !== isBackgroundTaskEnabled) await adapters.backgroundTask.setEnabled(isEnabled);
     isBackgroundTaskEnabled = isEnabled;
   }, reportError);
-  // Storage is unreadable before the phone's first unlock, so a failure is retried on foreground.
+  // Storage is unreadable before the phone's first unlock, so each later event retries a failure.
   const restoreSession = createSerialTask(async () => {
-    if (!isRestored && !stores.session.getState().user) await session.restoreSession();
+    if (!isRestored) await session.restoreSession();
     isRestored = true;
   }, reportError);
 
   async function updateDevice(): Promise<void> {
+    // With empty stores, this would end a running trip's countdown and its background task.
+    if (!isRestored) return tracking.updateTracking();
     await Promise.all([
       tracking.updateTracking(),
       dependencies.updateReminders(),
@@ -76,10 +78,13 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
 
   function handleAppOpen(): void {
     if (stores.device.getState().isForeground) sync.deferOverdueStart();
-    void sync.restartFlush().then(refreshAccountData);
+    void sync.flushAfterDeviceEvent().then(refreshAccountData);
   }
 
   function handleTokenChange(token: string | null): void {
+    // A session exists, so an unreadable stored one no longer matters.
+    if (token) isRestored = true;
+    void updateDevice();
     sync.stop();
     closeAccountSocket?.();
     closeAccountSocket = token ? live.subscribeToAccount(token) : null;
@@ -95,7 +100,7 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
     // The deferral's timer does not run in the background, and no one is there to answer.
     if (!device.isForeground) sync.cancelStartDeferral();
     if (device.isOnline && !previous.isOnline) {
-      void sync.flushAfterReconnect().then(refreshAccountData);
+      void sync.flushAfterDeviceEvent().then(refreshAccountData);
     }
   }
 
@@ -144,12 +149,12 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
       }),
     );
     handleTokenChange(stores.session.getState().token);
-    void updateDevice();
   }
 
   /** The system can suspend the process as soon as a background handler resolves. */
   async function runHandler(handler: () => Promise<void>): Promise<void> {
     await ready;
+    await restoreSession();
     await handler().catch(reportError);
     await updateDevice();
   }

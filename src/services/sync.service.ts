@@ -24,7 +24,8 @@ export interface SyncService {
   flushQueues(): Promise<void>;
   /** Like `flushQueues`, but first aborts the request in flight, whose connection may be dead. */
   restartFlush(): Promise<void>;
-  flushAfterReconnect(): Promise<void>;
+  /** Like `restartFlush`, for a launch or a reconnection, which can precede the user's action. */
+  flushAfterDeviceEvent(): Promise<void>;
   /** Resolves when every flush requested so far has ended. */
   waitForFlush(): Promise<void>;
   /** Delays an unsent start past its deadline, which would alert at once, to ask the traveller. */
@@ -115,8 +116,8 @@ export function createSyncService(context: ServiceContext, positions: PositionQu
     return trip?.unsent?.kind === 'start' && Date.now() >= trip.deadlineAtMs;
   }
 
-  // When a suspended app is opened, timers and network events can precede the foreground event,
-  // and would send an overdue start before deferOverdueStart is called.
+  // A launch, a timer or a network event can precede the foreground event or a notification action,
+  // and would send an overdue start before the traveller's answer is queued.
   async function flushUnlessResuming(flush: () => Promise<void>): Promise<void> {
     if (stores.device.getState().isForeground || !isStartOverdue()) await flush();
     else flushTimer.start(flush, FOREGROUND_EVENT_TIMEOUT_MS);
@@ -146,7 +147,7 @@ export function createSyncService(context: ServiceContext, positions: PositionQu
     },
     flushQueues,
     restartFlush,
-    flushAfterReconnect: () => flushUnlessResuming(restartFlush),
+    flushAfterDeviceEvent: () => flushUnlessResuming(restartFlush),
     waitForFlush: () => lastFlush,
     deferOverdueStart() {
       if (!isStartOverdue()) return;

@@ -277,9 +277,32 @@ describe('opening the app with an unsent start past its deadline', () => {
     expect(app.api.data.trips).toHaveLength(1);
   });
 
-  it('does not ask on a background launch', async () => {
+  it('does not ask in the background task', async () => {
     const app = await reopenAfterDeadline({ isForeground: false });
 
+    await app.fakes.backgroundTask.run();
+
     expect(app.api.data.trips).toHaveLength(1);
+  });
+
+  it('asks although the launch precedes the foreground event', async () => {
+    const app = await reopenAfterDeadline({ isForeground: false });
+
+    await app.setForeground(true);
+    await advanceBy(30 * SECOND_MS);
+
+    expect(app.api.data.trips).toEqual([]);
+  });
+
+  it('alerts no one if “+30 min” on a reminder launched the process', async () => {
+    const app = await reopenAfterDeadline({ isForeground: false });
+    const { id } = app.fakes.notifier.state.scheduled.at(-1).notification;
+    app.fakes.notifier.fireScheduled(id);
+
+    await app.fakes.notifier.press(id, 'extend');
+
+    expect(app.api.findRequests('POST /trips')).toMatchObject([
+      { body: { return_at: getIsoTimeAt('16:30') } },
+    ]);
   });
 });

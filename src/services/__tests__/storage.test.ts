@@ -118,18 +118,56 @@ describe('unreadable storage', () => {
       expect(app.getTrip().isInProgress).toBe(true);
     },
   );
+});
 
-  it('before the first unlock keeps the reminders, and is read on foreground', async () => {
-    const app = await createTripScenario();
+describe('a launch before the first unlock', () => {
+  async function launchLocked(app) {
     await app.setForeground(false);
     app.fakes.secureStorage.setState({ isLocked: true });
     await app.restart();
     expect(app.fakes.system.state.errors.splice(0)).toHaveLength(1);
-    expect(app.getReminderTimes()).toHaveLength(4);
-
     app.fakes.secureStorage.setState({ isLocked: false });
+    return app;
+  }
+
+  it('keeps the reminders', async () => {
+    const app = await launchLocked(await createTripScenario());
+
+    expect(app.getReminderTimes()).toHaveLength(4);
+  });
+
+  it('keeps the countdown on the lock screen', async () => {
+    const app = await launchLocked(await createTripScenario());
+
+    expect(app.fakes.widgetBridge.state.isLiveActivityRunning).toBe(true);
+  });
+
+  it('restores the trip on foreground', async () => {
+    const app = await launchLocked(await createTripScenario());
+
     await app.setForeground(true);
 
     expect(app.getTrip().isInProgress).toBe(true);
+  });
+
+  it('still sends a queued “I’m back” from the next background task', async () => {
+    const app = await createTripScenario();
+    await app.setOnline(false);
+    await app.services.currentTrip.endTrip();
+    await launchLocked(app);
+    await app.setOnline(true);
+
+    await app.fakes.backgroundTask.run();
+
+    expect(app.api.data.trips[0].state).toBe('ended');
+  });
+
+  it('does not block the reminders of a new session', async () => {
+    const app = await launchLocked(await createScenario());
+    await app.services.session.signIn();
+
+    await app.startTrip();
+
+    expect(app.getReminderTimes()).toHaveLength(4);
   });
 });
