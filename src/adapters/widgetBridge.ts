@@ -36,8 +36,8 @@ export interface WidgetState {
 /** The home-screen widget, and the Live Activity or Android's ongoing countdown notification. */
 export interface WidgetBridge {
   /**
-   * Called serially: at launch, on each change and on each return to the foreground. A Live
-   * Activity can be started only if `isForeground`.
+   * Called serially: at launch, on each change of state or phase, and on each return to the
+   * foreground. A Live Activity can be started only if `isForeground`.
    */
   update(state: WidgetState, options: { isForeground: boolean }): Promise<void>;
 }

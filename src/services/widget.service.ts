@@ -44,7 +44,9 @@ export function createWidgetTask(context: ServiceContext): SerialTask {
   return createSerialTask(async () => {
     const state = { trip: getWidgetTrip(context), weather: getWidgetWeather(context) };
     const { isForeground } = context.stores.device.getState();
-    const inputs = JSON.stringify([state, isForeground]);
+    // The lock screen can schedule only one transition, so each phase needs its own update.
+    const phase = context.stores.currentTrip.getState().trip?.phase;
+    const inputs = JSON.stringify([state, isForeground, phase]);
     if (inputs === appliedInputs) return;
     appliedInputs = null;
     await context.adapters.widgetBridge.update(state, { isForeground });

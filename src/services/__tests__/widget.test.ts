@@ -1,8 +1,10 @@
 import { buildStartPoint } from '../../../test/builders';
 import { flushPromises } from '../../../test/createTestServices';
 import {
+  advanceTo,
   createScenario,
   createTripScenario,
+  getIsoTimeAt,
   getTimeMs,
   installScenarioClock,
 } from '../../../test/tripScenario';
@@ -70,6 +72,17 @@ describe('the Live Activity', () => {
     await app.setForeground(true);
 
     expect(app.fakes.widgetBridge.state.isLiveActivityRunning).toBe(true);
+  });
+
+  it('is updated at the deadline without signal, if the app is running', async () => {
+    const app = await createTripScenario({ return_at: getIsoTimeAt('10:15') });
+    await app.setOnline(false);
+    await advanceTo('10:29');
+    const update = jest.spyOn(app.fakes.widgetBridge, 'update');
+
+    await advanceTo('10:30');
+
+    expect(update).toHaveBeenCalledTimes(1);
   });
 
   it('extends by 30 minutes through its link, also after a restart', async () => {
