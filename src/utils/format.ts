@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { getCalendars, getLocales } from 'expo-localization';
 
+import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import type { TrackPoint } from '@/types/api.generated';
 
 /** An ISO 8601 string, epoch milliseconds or a Date. */
@@ -19,16 +20,32 @@ const RELATIVE_DAY_LABELS: Record<number, string> = {
 // Constructing an Intl.DateTimeFormat takes milliseconds on Hermes.
 const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
 
-/** Formats `instant` in the phone's locale and, unless options.timeZone is set, its time zone. */
-export function formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
-  const { languageTag } = getLocales()[0];
+/** Uses the phone's default time zone if it does not know options.timeZone. */
+function createDateTimeFormat(
+  languageTag: string,
+  options: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat(languageTag, options);
+  } catch {
+    // Hermes accepts only the system's zone names, which can lack Europe/Kyiv or GMT+02:00.
+    // Android's error is not a RangeError. Any other invalid option throws again here.
+    return new Intl.DateTimeFormat(languageTag, { ...options, timeZone: undefined });
+  }
+}
+
+/** Formats `instant` in the phone's time zone, unless options.timeZone is set. */
+export function formatInstant(
+  instant: Instant,
+  options: Intl.DateTimeFormatOptions,
+  languageTag = getLocales()[0].languageTag,
+): string {
   const zonedOptions = {
     ...options,
     timeZone: options.timeZone ?? getCalendars()[0].timeZone ?? undefined,
   };
   const cacheKey = JSON.stringify([languageTag, zonedOptions]);
-  const format =
-    dateTimeFormats.get(cacheKey) ?? new Intl.DateTimeFormat(languageTag, zonedOptions);
+  const format = dateTimeFormats.get(cacheKey) ?? createDateTimeFormat(languageTag, zonedOptions);
   dateTimeFormats.set(cacheKey, format);
   return format.format(new Date(instant));
 }
@@ -54,8 +71,18 @@ export function formatZonedTime(instant: Instant, timeZone: string): string {
   return `${formatDate(instant, timeZone)}, ${time}`;
 }
 
-function getDayOffset(instant: Instant, now: Instant): number {
-  return Math.round(dayjs(instant).startOf('day').diff(dayjs(now).startOf('day'), 'day', true));
+/**
+ * The calendar date of `instant`, in days since 1970-01-01. Date's local-time methods are not used,
+ * because on Hermes they keep the previous UTC offset after the phone changes time zone.
+ */
+export function getEpochDay(instant: Instant, timeZone?: string): number {
+  const options = { year: 'numeric', month: 'numeric', day: 'numeric', timeZone } as const;
+  const [month, day, year] = formatInstant(instant, options, 'en-US').split('/');
+  return Date.UTC(Number(year), Number(month) - 1, Number(day)) / DAY_MS;
+}
+
+export function getDayOffset(instant: Instant, now: Instant): number {
+  return getEpochDay(instant) - getEpochDay(now);
 }
 
 /** "Today", "Tomorrow", "Yesterday" or "Sat, Oct 9". */
@@ -78,7 +105,7 @@ export interface DurationPart {
 
 /** Splits a duration, rounded to minutes, into its largest unit and the next one if nonzero. */
 export function getDurationParts(durationMs: number): DurationPart[] {
-  const minuteCount = Math.max(0, Math.round(durationMs / 60_000));
+  const minuteCount = Math.max(0, Math.round(durationMs / MINUTE_MS));
   const parts: DurationPart[] = [
     { value: Math.floor(minuteCount / MINUTES_PER_DAY), unit: 'd' },
     { value: Math.floor((minuteCount % MINUTES_PER_DAY) / MINUTES_PER_HOUR), unit: 'h' },
@@ -97,7 +124,7 @@ export function formatDuration(durationMs: number): string {
 }
 
 export function formatMinutes(minuteCount: number): string {
-  return formatDuration(minuteCount * 60_000);
+  return formatDuration(minuteCount * MINUTE_MS);
 }
 
 /** "just now" or "3 min ago". */

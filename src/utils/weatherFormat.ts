@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { DAY_MS } from '@/constants/time';
 import type { WeatherBrief, WeatherCondition } from '@/types/api.generated';
 
-import { formatDate, formatTime, getMeasurementSystem } from './format';
+import { formatDate, formatTime, getEpochDay, getMeasurementSystem } from './format';
 
 const MILLIMETERS_PER_INCH = 25.4;
 const KILOMETERS_PER_MILE = 1.609344;
@@ -57,10 +57,7 @@ export function formatForecastDate(brief: WeatherBrief): string {
 
 /** Days from the current date in brief.time_zone to brief.date: 1 for a current brief. */
 export function getForecastDayOffset(brief: WeatherBrief, nowMs: number): number {
-  const format = new Intl.DateTimeFormat('en-US', { timeZone: brief.time_zone });
-  const [month, day, year] = format.format(nowMs).split('/');
-  const todayMs = Date.UTC(Number(year), Number(month) - 1, Number(day));
-  return (Date.parse(brief.date) - todayMs) / DAY_MS;
+  return Date.parse(brief.date) / DAY_MS - getEpochDay(nowMs, brief.time_zone);
 }
 
 /** "Tomorrow", "Today" or, for an older brief, its date. */

@@ -1,8 +1,6 @@
-import dayjs from 'dayjs';
-
 import type { WidgetState, WidgetTrip, WidgetWeather } from '@/adapters/widgetBridge';
 import { QUICK_EXTENSION_MINUTES } from '@/constants/trip';
-import { formatInstant, formatTime } from '@/utils/format';
+import { formatInstant, formatTime, getDayOffset } from '@/utils/format';
 import {
   CONDITION_LABELS,
   formatForecastDate,
@@ -36,7 +34,7 @@ type TripStatus = Pick<WidgetContent, 'status' | 'details' | 'color' | 'countdow
 
 /** "2:30 PM" or "Sun 2:30 PM". Never "tomorrow", because the text can outlast midnight. */
 function formatTripTime(instantMs: number, atMs: number): string {
-  if (dayjs(instantMs).isSame(atMs, 'day')) return formatTime(instantMs);
+  if (getDayOffset(instantMs, atMs) === 0) return formatTime(instantMs);
   return `${formatInstant(instantMs, { weekday: 'short' })} ${formatTime(instantMs)}`;
 }
 
