@@ -1,6 +1,6 @@
+import { SECOND_MS } from '@/constants/time';
 import type { Stores } from '@/stores';
 import type { Unsubscribe } from '@/types/subscription';
-import { SECOND_MS } from '@/constants/time';
 import { createTimer, getBackoffMs } from '@/utils/timer';
 
 import type { Socket, Transport } from './transport';

@@ -25,6 +25,13 @@ export const defaultTransport: Transport = {
     socket.onopen = () => handlers.onOpen();
     socket.onmessage = (event) => handlers.onMessage(event.data);
     socket.onclose = (event) => handlers.onClose(event.code);
-    return socket;
+    return {
+      send: (text) => socket.send(text),
+      close() {
+        // On Android, close() during the handshake does nothing, and later calls are ignored.
+        if (socket.readyState === WebSocket.CONNECTING) socket.onopen = () => socket.close();
+        else socket.close();
+      },
+    };
   },
 };
