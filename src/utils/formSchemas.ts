@@ -2,8 +2,22 @@ import { z } from 'zod';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
 
+// One control character, noncharacter or unpaired surrogate.
+const UNSUPPORTED_CHARACTER_PATTERN = /^[\0-\x08\v\f\x0e-\x1f\x7f-\x9f\ud800-\udfff\ufffe\uffff]$/;
+
+/** The server rejects these, and a queued start would be rejected after the traveller has left. */
+function replaceUnsupportedCharacters(text: string): string {
+  return [...text]
+    .map((character) => character.replace(UNSUPPORTED_CHARACTER_PATTERN, ' '))
+    .join('');
+}
+
 export function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
+  return z
+    .string()
+    .overwrite(replaceUnsupportedCharacters)
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters.`);
 }
 
 export const contactSchema = z.object({
