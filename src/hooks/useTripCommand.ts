@@ -30,7 +30,8 @@ export function useTripCommand(kind: CommandKind): TripCommandRunner {
         showToast(outcome.message, 'danger');
       } else if (outcome.status === 'queued') {
         playWarningHaptic();
-        showToast('Not confirmed yet. We’ll keep trying.', 'primary');
+        // After a back or a cancel, the toast could remain over the summary of the confirmed end.
+        if (trip?.isInProgress) showToast('Not confirmed yet. We’ll keep trying.', 'primary');
       } else if (trip?.isInProgress) {
         playSuccessHaptic();
         showToast(describeConfirmedChange(kind, trip, previousDeadlineAtMs));

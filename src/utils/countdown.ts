@@ -43,10 +43,17 @@ function createRemainingCountdown(style: CountdownStyle, remainingMs: number): C
 }
 
 export function getCountdown(trip: CurrentTrip, nowMs: number): Countdown {
-  const { phase, returnAtMs, deadlineAtMs, isStartConfirmed, isInProgress } = trip;
+  const { phase, returnAtMs, deadlineAtMs, isStartConfirmed, isInProgress, unsent } = trip;
   const returnTime = formatTimeWithDay(returnAtMs, nowMs);
   const isPastDeadline = phase === 'overdue' || phase === 'helpCalled';
 
+  // After an unsent back or cancel the traveller is not late, and here no alert is known to be ahead.
+  if (unsent && !isInProgress && (isPastDeadline || !isStartConfirmed)) {
+    return createCountdown(
+      { caption: 'Not confirmed for', suffix: '', color: 'warning-text' },
+      Math.floor((nowMs - unsent.createdAtMs) / MINUTE_MS),
+    );
+  }
   if (isPastDeadline || (phase === 'grace' && !isStartConfirmed)) {
     const color = isPastDeadline ? 'danger-text' : 'warning-text';
     return createCountdown(

@@ -9,8 +9,8 @@ import type {
 } from '@/types/api.generated';
 import type { CommandKind, CurrentTrip } from '@/types/trip';
 
-import { formatAge, formatDistance, formatNames, formatTimeWithDay } from './format';
-import type { Message } from './tripMessages';
+import { formatAge, formatDistance, formatTimeWithDay } from './format';
+import { joinContactNames, type Message } from './tripMessages';
 
 export type AlertState =
   'sending' | 'noSignal' | 'unconfirmed' | 'noContacts' | 'helpCalled' | 'overdue' | 'set';
@@ -25,10 +25,6 @@ export function getAlertState(trip: CurrentTrip, isOnline: boolean): AlertState 
 
 export function canCancelTrip({ isInProgress, phase, details }: CurrentTrip): boolean {
   return isInProgress && phase !== 'overdue' && !details.was_overdue;
-}
-
-export function joinContactNames(contacts: { contact_name: string }[]): string {
-  return formatNames(contacts.map(({ contact_name }) => contact_name));
 }
 
 export function describeChannels({ channels }: Pick<TripContactResponse, 'channels'>): string {
@@ -136,7 +132,7 @@ export function describeFinishedTrip({ phase, details }: CurrentTrip): Message &
     tone: 'success',
     title: 'Welcome back',
     message: details.was_overdue
-      ? 'Your alert is off. We tell everyone who was alerted how it ended.'
+      ? 'Your alert is off. Everyone who was alerted gets an update.'
       : 'Your alert is off, and no one had to worry.',
   };
 }

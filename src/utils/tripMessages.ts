@@ -1,7 +1,11 @@
+import { MINUTE_MS } from '@/constants/time';
 import type { TripResponse } from '@/types/api.generated';
 import type { CommandKind, CommandRejection, CurrentTrip, UnsentChange } from '@/types/trip';
 
 import { formatCoordinates, formatNames, formatTimeWithDay, formatZonedTime } from './format';
+
+// The time after a start within which the traveller is assumed to be at the start point.
+const DEPARTURE_WINDOW_MS = 15 * MINUTE_MS;
 
 export interface Message {
   title: string;
@@ -25,8 +29,20 @@ export const REJECTION_TITLES: Record<CommandRejection['kind'], string> = {
   photo: 'Your photo wasn’t saved',
 };
 
+export function joinContactNames(contacts: { contact_name: string }[]): string {
+  return formatNames(contacts.map(({ contact_name }) => contact_name));
+}
+
 export function formatContactNames({ contacts }: TripResponse): string {
-  return formatNames(contacts.map((contact) => contact.contact_name)) || 'Your contacts';
+  return joinContactNames(contacts) || 'Your contacts';
+}
+
+function describeStartRisk({ startedAtMs }: CurrentTrip, nowMs: number): string {
+  const advice =
+    nowMs < startedAtMs + DEPARTURE_WINDOW_MS
+      ? 'Find signal before you leave.'
+      : 'Find signal to set it.';
+  return `${advice} Until then, your contacts may not hear if you’re late.`;
 }
 
 function describeAlertRisk(trip: CurrentTrip, unsent: UnsentChange, nowMs: number): string {
@@ -53,7 +69,7 @@ export function describeUnsentChange(trip: CurrentTrip, nowMs: number): Message 
 
   const sentences = [
     unsent.kind === 'start'
-      ? 'Find signal before you leave. Until then, your contacts may not hear if you’re late.'
+      ? describeStartRisk(trip, nowMs)
       : describeAlertRisk(trip, unsent, nowMs),
   ];
   if (previousTripAlertAtMs !== null) {
@@ -79,7 +95,6 @@ export function describeConfirmedTrip(trip: TripResponse, nowMs: number): Messag
   };
 }
 
-/** The plan as a text message, which can get through where mobile data does not. */
 export function describeTripPlan({ details, requestedReturnAtMs }: CurrentTrip): string {
   const { start_point: startPoint, time_zone: timeZone } = details;
   return [
@@ -95,6 +110,29 @@ export function describeTripPlan({ details, requestedReturnAtMs }: CurrentTrip):
   ]
     .filter(Boolean)
     .join('\n');
+}
+
+/** An unsent command as a text message, which can get through where mobile data does not. */
+export function buildTextMessage(trip: CurrentTrip, { kind, createdAtMs }: UnsentChange): string {
+  const formatTripTime = (timeMs: number): string =>
+    formatZonedTime(timeMs, trip.details.time_zone);
+  // The message names the alert's time, so that it cannot be taken to cover a later alert.
+  const alertWarning = `Bydusk can’t connect, so any alert sent on ${formatTripTime(trip.deadlineAtMs)} is out of date.`;
+  const returnTime = formatTripTime(trip.requestedReturnAtMs);
+
+  switch (kind) {
+    case 'start':
+      return describeTripPlan(trip);
+    case 'back':
+      return `I got back safe from ${trip.title} on ${formatTripTime(createdAtMs)}. ${alertWarning}`;
+    case 'cancel':
+      return `I didn’t go on my trip (${trip.title}). ${alertWarning}`;
+    case 'extend':
+    case 'checkin':
+      return trip.requestedReturnAtMs > trip.returnAtMs
+        ? `I’m OK, and now due back by ${returnTime}. If you haven’t heard from me by then, treat me as overdue. ${alertWarning}`
+        : `I’m OK, and still due back by ${returnTime}.`;
+  }
 }
 
 export function getSignOutWarning(trip: CurrentTrip | null, nowMs: number): string | null {

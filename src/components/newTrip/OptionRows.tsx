@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import type { TripDraftEditor } from '@/hooks/useTripDraft';
 import type { ContactResponse } from '@/types/api.generated';
-import { joinContactNames } from '@/utils/tripDisplay';
 import type { TripDraft } from '@/utils/tripDraft';
+import { joinContactNames } from '@/utils/tripMessages';
 
 import { ContactPickerSheet } from './ContactPickerSheet';
 import { DetailsSheet } from './DetailsSheet';

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { RADII } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
+import { useSystemActions } from '@/hooks/useSystemActions';
 
 interface PhotoFieldProps {
   photoUri: string | null;
@@ -17,6 +18,7 @@ interface PhotoFieldProps {
 
 export function PhotoField({ photoUri, onChange }: PhotoFieldProps): ReactElement {
   const { camera, system } = useServices().adapters;
+  const { openSettings } = useSystemActions();
 
   const replacePhoto = (newPhotoUri: string | null): void => {
     onChange(newPhotoUri);
@@ -38,6 +40,7 @@ export function PhotoField({ photoUri, onChange }: PhotoFieldProps): ReactElemen
             accessible
             accessibilityLabel="Your departure photo"
             source={{ uri: photoUri }}
+            cachePolicy="memory"
             style={{ width: 96, height: 96, borderRadius: RADII.input }}
           />
         )}
@@ -66,7 +69,7 @@ export function PhotoField({ photoUri, onChange }: PhotoFieldProps): ReactElemen
           tone="warning"
           title="Camera access is off"
           message="Allow it in Settings, or describe your clothing below."
-          action={{ label: 'Open Settings', onPress: () => void system.openSettings() }}
+          action={{ label: 'Open Settings', onPress: openSettings }}
         />
       )}
     </View>

@@ -6,17 +6,19 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { MINUTE_MS } from '@/constants/time';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import type { TripStartState } from '@/hooks/useTripStart';
 import type { TripPlan } from '@/types/trip';
 import { formatTimeWithDay } from '@/utils/format';
-import { joinContactNames } from '@/utils/tripDisplay';
 import { createTripPlan, type TripDraft } from '@/utils/tripDraft';
+import { joinContactNames } from '@/utils/tripMessages';
 
 // Longer names would make the pinned footer cover the form on a small screen.
 const MAX_NAMES_LENGTH = 48;
 
 function AlertSentence({ plan, nowMs }: { plan: TripPlan; nowMs: number }): ReactElement {
+  const isOnline = useIsOnline();
   const isSingular = plan.contacts.length === 1;
   const names = joinContactNames(plan.contacts);
   const count = isSingular ? 'your contact' : `your ${plan.contacts.length} contacts`;
@@ -25,7 +27,8 @@ function AlertSentence({ plan, nowMs }: { plan: TripPlan; nowMs: number }): Reac
     <Text className="text-center">
       If you’re not back, {names.length > MAX_NAMES_LENGTH ? count : names}{' '}
       {isSingular ? 'hears' : 'hear'} at{' '}
-      <Text variant="bodyStrong">{formatTimeWithDay(deadlineAtMs, nowMs)}</Text>.
+      <Text variant="bodyStrong">{formatTimeWithDay(deadlineAtMs, nowMs)}</Text>
+      {isOnline ? '.' : ', but only if you find signal first.'}
     </Text>
   );
 }

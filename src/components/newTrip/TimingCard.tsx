@@ -63,7 +63,7 @@ export function TimingCard({ editor, weather, nowMs }: TimingCardProps): ReactEl
           )}
         </View>
       </View>
-      <View role="radiogroup" aria-label="Time out" className="flex-row gap-1">
+      <View role="radiogroup" aria-label="Duration" className="flex-row gap-1">
         {getDurationOptions(draft.defaultDurationMin).map((durationMin) => (
           <Chip
             key={durationMin}

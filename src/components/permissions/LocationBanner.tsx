@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useServices } from '@/hooks/useServices';
+import { useSystemActions } from '@/hooks/useSystemActions';
 import { useTracking } from '@/hooks/useTracking';
 
 /** A location issue that the traveller can fix with a permission or a setting. */
 export function LocationBanner(): ReactElement | null {
-  const { adapters, permissions } = useServices();
+  const { permissions } = useServices();
+  const { openSettings } = useSystemActions();
   const { issue } = useTracking();
   if (!issue || issue.kind === 'noFix') return null;
 
@@ -20,7 +22,7 @@ export function LocationBanner(): ReactElement | null {
       action={
         issue.kind === 'undetermined'
           ? { label: 'Allow location', onPress: () => void permissions.requestLocation() }
-          : { label: 'Open Settings', onPress: () => void adapters.system.openSettings() }
+          : { label: 'Open Settings', onPress: openSettings }
       }
     />
   );

@@ -6,10 +6,12 @@ import { Banner } from '@/components/ui/Banner';
 import { useCurrentTrip } from '@/hooks/useCurrentTrip';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useServices } from '@/hooks/useServices';
+import { useSystemActions } from '@/hooks/useSystemActions';
 
 /** Warns that reminders will not show, or may be late. */
 export function PermissionBanners(): ReactElement | null {
-  const { adapters, permissions } = useServices();
+  const { permissions } = useServices();
+  const { openSettings, openExactAlarmSettings } = useSystemActions();
   const { status, canScheduleExactAlarms } = usePermissions().notifications;
   const isInProgress = useCurrentTrip()?.isInProgress;
 
@@ -22,7 +24,7 @@ export function PermissionBanners(): ReactElement | null {
         message="Notifications are off. Your contacts are still alerted if you’re late."
         action={
           status === 'denied'
-            ? { label: 'Open Settings', onPress: () => void adapters.system.openSettings() }
+            ? { label: 'Open Settings', onPress: openSettings }
             : {
                 label: 'Allow notifications',
                 onPress: () => void permissions.requestNotifications(),
@@ -40,7 +42,7 @@ export function PermissionBanners(): ReactElement | null {
         message="Allow alarms and reminders for Bydusk to get them on time."
         action={{
           label: 'Allow alarms',
-          onPress: () => void adapters.notifier.openExactAlarmSettings(),
+          onPress: openExactAlarmSettings,
         }}
       />
     );

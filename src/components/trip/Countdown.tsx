@@ -22,6 +22,11 @@ function ProgressSegment({ fraction, trackClass, fillClass }: ProgressSegmentPro
   );
 }
 
+function describeAlertTime(trip: CurrentTrip, nowMs: number): string {
+  if (!trip.isStartConfirmed) return 'Alert not confirmed';
+  return trip.hasNoContacts ? 'No alert' : `Alert ${formatTimeWithDay(trip.deadlineAtMs, nowMs)}`;
+}
+
 interface CountdownProps {
   trip: CurrentTrip;
   /** Puts the trip's title before the caption. */
@@ -79,10 +84,10 @@ export function Countdown({ trip, hasTitle = false }: CountdownProps): ReactElem
       </View>
       <View className="flex-row justify-between gap-3">
         <Text variant="caption" color="secondary" className="shrink">
-          Left {formatTimeWithDay(startedAtMs, nowMs)}
+          Started {formatTimeWithDay(startedAtMs, nowMs)}
         </Text>
         <Text variant="caption" color="secondary" className="shrink text-right">
-          Alert {trip.isStartConfirmed ? formatTimeWithDay(deadlineAtMs, nowMs) : 'not confirmed'}
+          {describeAlertTime(trip, nowMs)}
         </Text>
       </View>
     </View>

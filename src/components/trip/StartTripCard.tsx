@@ -18,8 +18,9 @@ import type { TripResponse } from '@/types/api.generated';
 import type { CurrentTrip } from '@/types/trip';
 import { formatMinutes } from '@/utils/format';
 import { getRepeatDuration } from '@/utils/returnTime';
-import { describeFinishedTrip, joinContactNames } from '@/utils/tripDisplay';
+import { describeFinishedTrip } from '@/utils/tripDisplay';
 import { getTripTitle } from '@/utils/tripHistory';
+import { joinContactNames } from '@/utils/tripMessages';
 
 import { SyncErrorBanners } from './SyncErrorBanners';
 

@@ -7,12 +7,12 @@ import { Banner } from '@/components/ui/Banner';
 import { MINUTE_MS } from '@/constants/time';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useServices } from '@/hooks/useServices';
 import { useSyncRetry } from '@/hooks/useSyncRetry';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSystemActions } from '@/hooks/useSystemActions';
 import type { CurrentTrip } from '@/types/trip';
 import { describeOverdueTrip } from '@/utils/tripDisplay';
-import { describeTripPlan, describeUnsentChange } from '@/utils/tripMessages';
+import { buildTextMessage, describeUnsentChange } from '@/utils/tripMessages';
 
 import { SyncErrorBanners } from './SyncErrorBanners';
 import { openTripDialog } from './TripDialogs';
@@ -24,10 +24,11 @@ function ConnectionBanner({
   trip: CurrentTrip;
   nowMs: number;
 }): ReactElement | null {
-  const { system } = useServices().adapters;
+  const { shareText } = useSystemActions();
   const isOnline = useIsOnline();
   const { hasFailed } = useSyncStatus();
   const { isRetrying, retrySync } = useSyncRetry();
+  const { unsent } = trip;
   const unsentMessage = describeUnsentChange(trip, nowMs);
 
   if (!unsentMessage) {
@@ -40,21 +41,23 @@ function ConnectionBanner({
       />
     );
   }
-  if (!trip.unsent?.isDelayed || trip.startDeferredUntilMs !== null) return null;
+  if (!unsent?.isDelayed || trip.startDeferredUntilMs !== null) return null;
 
   const retryAction = { label: isRetrying ? 'Trying…' : 'Try again now', onPress: retrySync };
   const shareAction = {
-    label: 'Send plan by text',
-    onPress: () => void system.shareText(describeTripPlan(trip)),
+    label: unsent.kind === 'start' ? 'Send plan by text' : 'Tell them by text',
+    onPress: () => shareText(buildTextMessage(trip, unsent)),
   };
+  // After a back or a cancel, the retry is the screen's primary button.
+  const actions = trip.isInProgress
+    ? { action: retryAction, secondaryAction: shareAction }
+    : { action: shareAction };
   return (
     <Banner
       tone="warning"
       title={unsentMessage.title}
       message={`${unsentMessage.message} Keep the app open and we’ll keep trying.`}
-      // After a back or a cancel, the retry is the screen's primary button.
-      action={trip.isInProgress ? retryAction : undefined}
-      secondaryAction={trip.unsent.kind === 'start' ? shareAction : undefined}
+      {...actions}
     />
   );
 }

@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Flag from 'lucide-react-native/icons/flag';
+import Globe from 'lucide-react-native/icons/globe';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -19,13 +20,9 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useTracking } from '@/hooks/useTracking';
 import type { CurrentTrip } from '@/types/trip';
-import { formatCoordinates, formatTimeWithDay } from '@/utils/format';
-import {
-  canCancelTrip,
-  describeLastPosition,
-  joinContactNames,
-  summarizeChannels,
-} from '@/utils/tripDisplay';
+import { formatCoordinates, formatTime, formatTimeWithDay, formatZonedTime } from '@/utils/format';
+import { canCancelTrip, describeLastPosition, summarizeChannels } from '@/utils/tripDisplay';
+import { joinContactNames } from '@/utils/tripMessages';
 
 import { openTripDialog } from './TripDialogs';
 
@@ -49,12 +46,27 @@ function PositionRows(): ReactElement {
   );
 }
 
+/** Notices and pages keep the trip's time_zone after the phone has moved to another. */
+function TimeZoneRow({ trip }: { trip: CurrentTrip }): ReactElement | null {
+  const { returnAtMs, details } = trip;
+  if (formatTime(returnAtMs) === formatTime(returnAtMs, details.time_zone)) return null;
+
+  return (
+    <Row
+      leading={<IconCircle icon={Globe} />}
+      title="Times here follow your phone’s clock"
+      subtitle={`Your contacts see the same return time as ${formatZonedTime(returnAtMs, details.time_zone)}.`}
+    />
+  );
+}
+
 /** The rows that are visible without scrolling. */
 export function TripStatusRows({ trip }: { trip: CurrentTrip }): ReactElement {
   const { location } = usePermissions();
   const { contacts } = trip.details;
   return (
     <View>
+      {trip.isInProgress && <TimeZoneRow trip={trip} />}
       <PositionRows />
       {trip.isInProgress && !trip.hasNoContacts && (
         <Row

@@ -121,7 +121,7 @@ export function TripSummary({ trip, endedAt }: TripSummaryProps): ReactElement {
             <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
               {phase !== 'cancelled' && (
                 <Statistic
-                  label="Time out"
+                  label="Duration"
                   value={formatDuration(Date.parse(endedAt) - startedAtMs)}
                 />
               )}

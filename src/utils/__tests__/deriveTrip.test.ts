@@ -1,13 +1,20 @@
 import { buildTrip, buildTripContact } from '../../../test/builders';
 import { getIsoTimeAt, getTimeMs, installScenarioClock } from '../../../test/tripScenario';
+import { getCountdown } from '../countdown';
 import { deriveCurrentTrip } from '../deriveTrip';
 import { planReminders } from '../reminderPlan';
-import { describeTripPlan, describeUnsentChange, getSignOutWarning } from '../tripMessages';
+import {
+  buildTextMessage,
+  describeTripPlan,
+  describeUnsentChange,
+  getSignOutWarning,
+} from '../tripMessages';
 
 installScenarioClock();
 
 const TRIP = {
   id: 'trip-1',
+  started_at: getIsoTimeAt('10:00'),
   return_at: getIsoTimeAt('14:00'),
   contacts: [buildTripContact(), buildTripContact({ contact_name: 'Dad' })],
 };
@@ -59,8 +66,14 @@ describe('the phase', () => {
 
 it.each([
   [
-    'start',
+    'start after departure',
     '13:00',
+    [START],
+    'Find signal to set it. Until then, your contacts may not hear if you’re late.',
+  ],
+  [
+    'start',
+    '10:02',
     [START],
     'Find signal before you leave. Until then, your contacts may not hear if you’re late.',
   ],
@@ -140,6 +153,43 @@ describe('describeTripPlan', () => {
     });
 
     expect(describeTripPlan(trip)).toMatch(/20:00 MDT\nBack by: .* 08:00 MST/);
+  });
+});
+
+describe('buildTextMessage', () => {
+  const ALERT_WARNING = /Bydusk can’t connect, so any alert sent on .* 14:30 UTC is out of date\.$/;
+
+  function buildMessage(payload) {
+    const trip = deriveAt('13:00', [payload], { time_zone: 'UTC' });
+    return buildTextMessage(trip, trip.unsent);
+  }
+
+  it.each([
+    ['back', BACK, /^I got back safe from Eagle Ridge loop on .* 12:30 UTC\./],
+    ['cancel', { ...BACK, kind: 'cancel' }, /^I didn’t go/],
+    ['extend', EXTEND, /^I’m OK, and now due back by .* 16:00 UTC\./],
+  ])('states an unsent %s', (_description, payload, expectedPattern) => {
+    expect(buildMessage(payload)).toMatch(expectedPattern);
+  });
+
+  it('names the alert that the command replaces', () => {
+    expect(buildMessage(EXTEND)).toMatch(ALERT_WARNING);
+  });
+
+  it('withdraws no alert for a check-in that keeps the return time', () => {
+    expect(buildMessage(buildCheckIn('13:00'))).toMatch(/still due back by .* 14:00 UTC\.$/);
+  });
+});
+
+describe('getCountdown after an unsent back', () => {
+  it.each([
+    ['14:10', [BACK], 'Until the alert is due: 20 minutes'],
+    ['15:30', [BACK], 'Not confirmed for: 3 hours'],
+    ['13:00', [START, BACK], 'Not confirmed for: 30 minutes'],
+  ])('at %s shows neither time left nor lateness', (time, payloads, expectedLabel) => {
+    const countdown = getCountdown(deriveAt(time, payloads), getTimeMs(time));
+
+    expect(countdown.accessibilityLabel).toBe(expectedLabel);
   });
 });
 

@@ -27,6 +27,12 @@ it('says who is told and when', async () => {
   expect(await screen.findByText('If you’re not back, Sam hears at 16:30.')).toBeVisible();
 });
 
+it('makes the alert conditional on signal while offline', async () => {
+  const { setOnline } = await renderNewTrip();
+  await setOnline(false);
+  expect(screen.getByText(/Sam hears at 16:30, but only if you find signal first\./)).toBeVisible();
+});
+
 it('disables Start while the only contact has not accepted', async () => {
   await renderNewTrip({ contacts: [buildContact({ state: 'invited' })] });
   expect(await screen.findByText('Add an accepted contact')).toBeVisible();

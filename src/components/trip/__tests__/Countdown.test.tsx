@@ -21,6 +21,12 @@ it.each([
   expect(screen.getByRole('timer')).toHaveAccessibleName(expectedLabel);
 });
 
+it('shows no alert time for a trip without contacts', async () => {
+  await renderActiveTrip({ contacts: [] });
+  expect(screen.getByText('No alert')).toBeVisible();
+  expect(screen.queryByText('Alert 14:15')).toBeNull();
+});
+
 it('re-renders only the countdown on a tick', async () => {
   jest.setSystemTime(getTimeMs('13:58'));
   const renderText = jest.spyOn(TextModule, 'Text');
@@ -33,7 +39,7 @@ it('re-renders only the countdown on a tick', async () => {
   const renderedTexts = renderText.mock.calls.map(([{ children }]) => [children].flat().join(''));
   const captions = ['Eagle Ridge loop', ' · Back by 14:00', 'Back by 14:00'];
   expect(new Set(renderedTexts)).toEqual(
-    new Set([...captions, '1', 'min', '57', 's', 'left', 'Left 08:00', 'Alert 14:15']),
+    new Set([...captions, '1', 'min', '57', 's', 'left', 'Started 08:00', 'Alert 14:15']),
   );
 });
 

@@ -18,6 +18,16 @@ it('shows the last position sent with its age', async () => {
   expect(screen.getByText('Position sent 3 min ago')).toBeVisible();
 });
 
+it('shows the contacts’ form of the return time in another time zone', async () => {
+  await renderActiveTrip({ time_zone: 'America/Denver' });
+  expect(screen.getByText(/^Your contacts see the same return time as .* 08:00 MDT/)).toBeVisible();
+});
+
+it('mentions no time zone while the phone is in the trip’s', async () => {
+  await renderActiveTrip({ time_zone: 'UTC' });
+  expect(screen.queryByText(/^Your contacts see/)).toBeNull();
+});
+
 it('draws the server’s track if the phone has recorded none', async () => {
   const positions = [buildPosition({ lat: 46.51 }), buildPosition({ lat: 46.52 })];
   const trip = buildScenarioTrip({ last_position: positions[1] });

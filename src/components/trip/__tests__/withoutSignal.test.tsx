@@ -78,6 +78,23 @@ it('sends an unsent back on "Try again now"', async () => {
   expect(screen.getByText('Welcome back')).toBeVisible();
 });
 
+it('offers an unsent back as a text message', async () => {
+  const { fakes, services, setOnline } = await renderActiveTrip();
+  await setOnline(false);
+  await act(() => services.currentTrip.endTrip());
+  await pressButton('Tell them by text');
+  expect(fakes.system.state.sharedTexts).toEqual([expect.stringContaining('I got back safe')]);
+});
+
+it('reports a share sheet that fails to open', async () => {
+  const { fakes } = await renderUnsentStart();
+  jest.spyOn(fakes.system, 'shareText').mockRejectedValue(new Error('No activity found'));
+  const reportError = jest.spyOn(fakes.system, 'reportError').mockReturnValue();
+  await pressButton('Send plan by text');
+  expect(screen.getByText('Couldn’t share that. Try again.')).toBeOnTheScreen();
+  expect(reportError).toHaveBeenCalledTimes(1);
+});
+
 it('asks "Are you back?" before sending a start past its deadline', async () => {
   const { api } = await renderDeferredStart();
   expect(screen.getByText('Are you back?')).toBeVisible();
