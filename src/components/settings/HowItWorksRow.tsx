@@ -1,3 +1,4 @@
+import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Info from 'lucide-react-native/icons/info';
@@ -24,6 +25,12 @@ const STEPS: IconListItem[] = [
     icon: BellRing,
     title: 'If you’re not, we alert them',
     description: 'The alert goes out when your grace period ends, even with your phone off.',
+  },
+  {
+    icon: BatteryLow,
+    title: 'If your phone dies',
+    description:
+      'We email you shortly before the alert. Its link ends or extends your trip from any browser.',
   },
 ];
 
