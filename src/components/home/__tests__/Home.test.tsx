@@ -1,8 +1,13 @@
+import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
+import { RefreshControl } from 'react-native';
 
 import { buildStartPoint, buildTrip } from '../../../../test/builders';
-import { applyChange, pressButton, renderApp } from '../../../../test/renderApp';
+import { applyChange, pressButton, renderApp, renderRoutes } from '../../../../test/renderApp';
+import { createScenario, getTimeMs, installScenarioClock } from '../../../../test/tripScenario';
 import { buildTraveller } from '../../../../test/watchingBuilders';
+
+installScenarioClock();
 
 it('opens Settings', async () => {
   await renderApp('/');
@@ -34,4 +39,19 @@ it.each([
   const watching = { travellers: [buildTraveller('Jonas', { state })], invites: [] };
   await renderApp('/', { data: { watching, startPoints: [buildStartPoint()] } });
   expect(screen.getAllByText(/^(Tomorrow|People you watch)$/)[0]).toHaveTextContent(expectedTitle);
+});
+
+it('sends no start on pull to refresh while the app asks "Are you back?"', async () => {
+  const scenario = await createScenario();
+  await scenario.setOnline(false);
+  await scenario.startTrip();
+  jest.setSystemTime(getTimeMs('15:00'));
+  await renderRoutes(await scenario.restart());
+  await applyChange(() => scenario.setOnline(true));
+  await applyChange(() => router.dismissTo('/'));
+
+  await applyChange(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
+
+  expect(screen.getByText('Are you back?')).toBeOnTheScreen();
+  expect(scenario.api.findRequests('POST /trips')).toEqual([]);
 });
