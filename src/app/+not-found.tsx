@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenContent } from '@/components/ui/Screen';
+import { HOME_PATH } from '@/constants/paths';
 
 export default function NotFoundScreen(): ReactElement {
   return (
@@ -13,7 +14,7 @@ export default function NotFoundScreen(): ReactElement {
           icon={Compass}
           title="Not available"
           message="This link doesn’t lead anywhere in Bydusk."
-          action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
+          action={{ label: 'Go to Home', onPress: () => router.dismissTo(HOME_PATH) }}
         />
       </ScreenContent>
     </Screen>

@@ -23,6 +23,8 @@ export interface CurrentTripService {
   cancelTrip(): Promise<CommandOutcome>;
   /** Sends what is queued, a deferred start included, and refreshes the trip. */
   retryNow(): Promise<void>;
+  /** Like `retryNow`, but never sends a deferred start, which would alert the contacts. */
+  refreshTrip(): Promise<void>;
   /** Requires a connection; rejects with an `ApiError`. */
   addContact(contactLinkId: string): Promise<void>;
   dismissSummary(): Promise<void>;
@@ -128,6 +130,7 @@ export function createCurrentTripService(
     },
     endTrip: () => submitEnd('back'),
     cancelTrip: () => submitEnd('cancel'),
+    refreshTrip: sync.restartFlush,
     retryNow() {
       sync.cancelStartDeferral();
       return sync.restartFlush();

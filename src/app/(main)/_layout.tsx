@@ -1,7 +1,8 @@
 import { router, Stack, usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { DismissTo } from '@/components/trip/DismissTo';
+import { DismissTo } from '@/components/navigation/DismissTo';
+import { ACTIVE_TRIP_PATH, HOME_PATH } from '@/constants/paths';
 import { useCurrentTrip } from '@/hooks/useCurrentTrip';
 import { usePendingPath } from '@/hooks/usePendingPath';
 import { useServices } from '@/hooks/useServices';
@@ -15,7 +16,7 @@ function SignInRedirect({ shouldKeepPath }: { shouldKeepPath: boolean }): ReactE
   const [requestedPath] = useState(usePathname());
 
   useEffect(() => {
-    if (shouldKeepPath && requestedPath !== '/') navigation.setPendingPath(requestedPath);
+    if (shouldKeepPath && requestedPath !== HOME_PATH) navigation.setPendingPath(requestedPath);
   }, [navigation, requestedPath, shouldKeepPath]);
 
   // Sign-in is already in the stack if a link arrived while it was open.
@@ -28,10 +29,12 @@ function PendingNavigation(): null {
   const pendingPath = usePendingPath();
   const pathname = usePathname();
   const trip = useCurrentTrip();
-  const [shouldOpenTrip] = useState(trip !== null && pathname === '/' && pendingPath === null);
+  const [shouldOpenTrip] = useState(
+    trip !== null && pathname === HOME_PATH && pendingPath === null,
+  );
 
   useEffect(() => {
-    if (shouldOpenTrip) navigation.setPendingPath('/trip/active');
+    if (shouldOpenTrip) navigation.setPendingPath(ACTIVE_TRIP_PATH);
   }, [navigation, shouldOpenTrip]);
 
   useEffect(() => {

@@ -4,6 +4,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { NEW_TRIP_PATH } from '@/constants/paths';
 import { useCurrentTrip } from '@/hooks/useCurrentTrip';
 import { useLastTrip } from '@/hooks/useLastTrip';
 import type { ContactResponse } from '@/types/api.generated';
@@ -21,7 +22,7 @@ export function NextStepBanner({ contacts }: { contacts: ContactResponse[] }): R
         tone="success"
         icon={CircleCheck}
         title="You’re ready to head out"
-        action={{ label: 'Plan your first trip', onPress: () => router.navigate('/trip/new') }}
+        action={{ label: 'Plan your first trip', onPress: () => router.navigate(NEW_TRIP_PATH) }}
       />
     );
   }

@@ -12,6 +12,7 @@ import { Screen, ScreenContent, ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Timeline } from '@/components/ui/Timeline';
 import { TitledCard } from '@/components/ui/TitledCard';
+import { NEW_TRIP_PATH } from '@/constants/paths';
 import { useCurrentTrip } from '@/hooks/useCurrentTrip';
 import { useServices } from '@/hooks/useServices';
 import type { TripResponse } from '@/types/api.generated';
@@ -63,7 +64,7 @@ export function PastTripView({ trip, query }: PastTripViewProps): ReactElement {
           label="Repeat this trip"
           icon={Repeat}
           disabledHint={isTripInProgress ? 'End your current trip first.' : undefined}
-          onPress={() => router.navigate(`/trip/new?repeat=${trip.id}`)}
+          onPress={() => router.navigate(`${NEW_TRIP_PATH}?repeat=${trip.id}`)}
         />
       </ScreenFooter>
       {isDeleting && (

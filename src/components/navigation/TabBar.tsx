@@ -14,6 +14,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { ACTIVE_TRIP_PATH, NEW_TRIP_PATH } from '@/constants/paths';
 import { CONTROL_MAX_FONT_SCALE, SHADOWS } from '@/constants/theme';
 import { useCurrentTrip } from '@/hooks/useCurrentTrip';
 import { useServices } from '@/hooks/useServices';
@@ -29,7 +30,7 @@ function TripButton(): ReactElement {
     <View className="w-16 items-center">
       <Touchable
         aria-label={isInProgress ? 'Open current trip' : 'New trip'}
-        onPress={() => router.navigate(isInProgress ? '/trip/active' : '/trip/new')}
+        onPress={() => router.navigate(isInProgress ? ACTIVE_TRIP_PATH : NEW_TRIP_PATH)}
         className="-mt-1.5 h-[52px] w-[52px] items-center justify-center rounded-full bg-primary"
         style={SHADOWS.primary}
       >

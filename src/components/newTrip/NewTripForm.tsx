@@ -2,8 +2,8 @@ import { useQueries } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 
+import { DismissTo } from '@/components/navigation/DismissTo';
 import { PermissionPrimerSheet } from '@/components/permissions/PermissionPrimerSheet';
-import { DismissTo } from '@/components/trip/DismissTo';
 import { Banner } from '@/components/ui/Banner';
 import { ScreenContent } from '@/components/ui/Screen';
 import { ACTIVE_TRIP_PATH } from '@/constants/paths';

@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useServices } from '@/hooks/useServices';
+import { useSystemActions } from '@/hooks/useSystemActions';
 import {
   describeLocationPermission,
   describeNotificationPermission,
@@ -36,19 +37,23 @@ function PermissionRow({ title, icon, description, onPress }: PermissionRowProps
 }
 
 export function PermissionSettings(): ReactElement {
-  const { adapters, permissions } = useServices();
+  const { permissions } = useServices();
+  const { openSettings, openExactAlarmSettings } = useSystemActions();
   const { location, notifications } = usePermissions();
 
-  const changeLocationPermission = (): Promise<unknown> =>
-    location.status === 'undetermined' && location.isServiceEnabled
-      ? permissions.requestLocation()
-      : adapters.system.openSettings();
+  const changeLocationPermission = (): void => {
+    if (location.status === 'undetermined' && location.isServiceEnabled) {
+      void permissions.requestLocation();
+    } else {
+      openSettings();
+    }
+  };
 
-  const changeNotificationPermission = (): Promise<unknown> => {
-    if (notifications.status === 'undetermined') return permissions.requestNotifications();
-    return notifications.status === 'granted' && !notifications.canScheduleExactAlarms
-      ? adapters.notifier.openExactAlarmSettings()
-      : adapters.system.openSettings();
+  const changeNotificationPermission = (): void => {
+    const { status, canScheduleExactAlarms } = notifications;
+    if (status === 'undetermined') void permissions.requestNotifications();
+    else if (status === 'granted' && !canScheduleExactAlarms) openExactAlarmSettings();
+    else openSettings();
   };
 
   return (

@@ -8,6 +8,7 @@ import { FactList } from '@/components/ui/FactList';
 import { Text } from '@/components/ui/Text';
 import { TitledCard } from '@/components/ui/TitledCard';
 import { useServices } from '@/hooks/useServices';
+import { useSystemActions } from '@/hooks/useSystemActions';
 import { showToast } from '@/stores/toastStore';
 import type { StatusFact, StatusResponse } from '@/types/api.generated';
 
@@ -27,6 +28,7 @@ interface DispatcherCardProps {
 
 export function DispatcherCard({ status, staleSince }: DispatcherCardProps): ReactElement | null {
   const services = useServices();
+  const { shareText } = useSystemActions();
   const { dispatcher_facts: facts, gpx_path: gpxPath } = status;
   if (facts.length === 0) return null;
 
@@ -60,7 +62,7 @@ export function DispatcherCard({ status, staleSince }: DispatcherCardProps): Rea
           variant="tinted"
           size="medium"
           className="grow"
-          onPress={() => void services.adapters.system.shareText(formatFacts(facts))}
+          onPress={() => shareText(formatFacts(facts))}
         />
         {gpxPath !== null && (
           <Button

@@ -32,18 +32,13 @@ export function ActiveTrip({ trip }: { trip: CurrentTrip }): ReactElement {
     [earlierTrack, localTrack],
   );
 
-  const refreshTrip = async (): Promise<void> => {
-    // retryNow would send a deferred start, and a pull is no answer to "Are you back?".
-    if (trip.startDeferredUntilMs === null) await currentTrip.retryNow();
-  };
-
   return (
     <View className="flex-1 bg-surface">
       <MapPanel
         map={{ startPoint: trip.details.start_point, track, lastPosition }}
         headerTrailing={<AlertPill trip={trip} />}
         overviewKey={[trip.phase, trip.hasNoContacts, Boolean(trip.unsent?.isDelayed)].join()}
-        onRefresh={refreshTrip}
+        onRefresh={currentTrip.refreshTrip}
         overview={
           <>
             <TripBanners trip={trip} />

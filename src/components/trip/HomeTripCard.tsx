@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { ACTIVE_TRIP_PATH } from '@/constants/paths';
+import { ACTIVE_TRIP_PATH, NEW_TRIP_PATH } from '@/constants/paths';
 import { SHADOWS } from '@/constants/theme';
 import { useCurrentTrip } from '@/hooks/useCurrentTrip';
 
@@ -44,7 +44,7 @@ export function HomeTripCard(): ReactElement {
             label="Start a trip"
             variant="ghost"
             size="medium"
-            onPress={() => router.navigate('/trip/new')}
+            onPress={() => router.navigate(NEW_TRIP_PATH)}
           />
         )}
       </View>

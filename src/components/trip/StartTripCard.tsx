@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
+import { NEW_TRIP_PATH } from '@/constants/paths';
 import { SHADOWS } from '@/constants/theme';
 import { useLastTrip } from '@/hooks/useLastTrip';
 import { useServices } from '@/hooks/useServices';
@@ -33,7 +34,7 @@ function RepeatRow({ trip }: { trip: TripResponse }): ReactElement {
         title={`Repeat ${getTripTitle(trip)}`}
         subtitle={facts.filter(Boolean).join(' · ')}
         maxLineCount={1}
-        onPress={() => router.navigate(`/trip/new?repeat=${trip.id}`)}
+        onPress={() => router.navigate(`${NEW_TRIP_PATH}?repeat=${trip.id}`)}
       />
     </View>
   );
@@ -57,7 +58,11 @@ export function StartTripCard({
           action={{ label: 'Close', onPress: () => void currentTrip.dismissSummary() }}
         />
       )}
-      <Button label="Start a trip" icon={Footprints} onPress={() => router.navigate('/trip/new')} />
+      <Button
+        label="Start a trip"
+        icon={Footprints}
+        onPress={() => router.navigate(NEW_TRIP_PATH)}
+      />
       {lastTrip && <RepeatRow trip={lastTrip} />}
     </Card>
   );

@@ -14,6 +14,7 @@ import { LightStatusBar } from '@/components/ui/LightStatusBar';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Timeline } from '@/components/ui/Timeline';
+import { NEW_TRIP_PATH } from '@/constants/paths';
 import { useServices } from '@/hooks/useServices';
 import { useTracking } from '@/hooks/useTracking';
 import type { CurrentTrip } from '@/types/trip';
@@ -44,7 +45,7 @@ function SummaryActions({ trip }: { trip: CurrentTrip }): ReactElement {
       <Button
         label="Start a new trip"
         icon={Footprints}
-        onPress={() => router.replace('/trip/new')}
+        onPress={() => router.replace(NEW_TRIP_PATH)}
       />
       <View className="flex-row gap-2">
         <Button label="Close" variant="outline" className="flex-1" onPress={navigateBack} />

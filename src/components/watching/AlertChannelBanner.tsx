@@ -7,10 +7,12 @@ import { Platform } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useServices } from '@/hooks/useServices';
+import { useSystemActions } from '@/hooks/useSystemActions';
 
 /** Tells a contact when alerts cannot arrive as notifications. Android has no push channel. */
 export function AlertChannelBanner(): ReactElement | null {
-  const { adapters, permissions } = useServices();
+  const { permissions } = useServices();
+  const { openSettings } = useSystemActions();
   const { status } = usePermissions().notifications;
 
   if (Platform.OS === 'android') {
@@ -38,7 +40,7 @@ export function AlertChannelBanner(): ReactElement | null {
       icon={BellOff}
       title="Alerts come by email only"
       message="Notifications are off, so an alert may not wake you."
-      action={{ label: 'Open Settings', onPress: adapters.system.openSettings }}
+      action={{ label: 'Open Settings', onPress: openSettings }}
     />
   );
 }

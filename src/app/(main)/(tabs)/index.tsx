@@ -16,11 +16,7 @@ export default function HomeScreen(): ReactElement {
   const trip = useCurrentTrip();
 
   const refreshScreen = (): Promise<unknown> =>
-    Promise.all([
-      // Sending a deferred start would alert the contacts before "Are you back?" is answered.
-      trip?.startDeferredUntilMs ? null : currentTrip.retryNow(),
-      queryClient.refetchQueries({ type: 'active' }),
-    ]);
+    Promise.all([currentTrip.refreshTrip(), queryClient.refetchQueries({ type: 'active' })]);
 
   return (
     <HeroScreen heroColor={FIXED_COLORS['sky-top']} hero={<HomeHero />} onRefresh={refreshScreen}>

@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { AlertChannelBanner } from '@/components/watching/AlertChannelBanner';
 import { PendingInviteCard } from '@/components/watching/PendingInviteCard';
 import { TravellerCard } from '@/components/watching/TravellerCard';
-import { useServices } from '@/hooks/useServices';
+import { useSystemActions } from '@/hooks/useSystemActions';
 import { useWatching } from '@/hooks/useWatching';
 import type { TravellerSummary } from '@/utils/watchedTravellers';
 
@@ -21,7 +21,7 @@ function renderTraveller(traveller: TravellerSummary): ReactElement {
 }
 
 export default function WatchingScreen(): ReactElement {
-  const { system } = useServices().adapters;
+  const { shareText } = useSystemActions();
   const { query, travellers, invites } = useWatching();
 
   return (
@@ -38,7 +38,7 @@ export default function WatchingScreen(): ReactElement {
                 message="When someone adds you as their contact, they show here. Invited by email? Accept there, then tap “Open in the app”."
                 action={{
                   label: 'Offer to be a contact',
-                  onPress: () => void system.shareText(OFFER_TEXT),
+                  onPress: () => shareText(OFFER_TEXT),
                 }}
               />
             ) : (

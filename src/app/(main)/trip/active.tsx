@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { DismissTo } from '@/components/navigation/DismissTo';
 import { ActiveTrip } from '@/components/trip/ActiveTrip';
-import { DismissTo } from '@/components/trip/DismissTo';
 import { TripSummary } from '@/components/trip/TripSummary';
 import { HOME_PATH } from '@/constants/paths';
 import { useCurrentTrip } from '@/hooks/useCurrentTrip';

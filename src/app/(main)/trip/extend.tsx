@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 
-import { DismissTo } from '@/components/trip/DismissTo';
+import { DismissTo } from '@/components/navigation/DismissTo';
 import { ACTIVE_TRIP_PATH } from '@/constants/paths';
 import { useServices } from '@/hooks/useServices';
 import { useTripCommand } from '@/hooks/useTripCommand';
