@@ -12,6 +12,7 @@ export const test = baseTest.extend<
   { inbox: Inbox; serverUrl: string }
 >({
   inbox: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
     async ({}, provide) => {
       const inbox = await startInbox();
       await provide(inbox);
