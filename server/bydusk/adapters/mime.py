@@ -4,7 +4,6 @@ email.message.EmailMessage is not used. It parses and refolds every header, whic
 time of a burst and turns a long List-Unsubscribe URL into encoded words.
 """
 
-import re
 from base64 import b64encode
 from email.header import Header
 from email.utils import format_datetime
@@ -15,7 +14,7 @@ from bydusk.clock import get_current_time
 CRLF = "\r\n"
 # "=_" cannot occur in base64, so no body can contain the boundary.
 BOUNDARY = "=_bydusk"
-BASE64_LINE_PATTERN = re.compile(".{1,76}", re.DOTALL)
+BASE64_LINE_LENGTH = 76
 # RFC 5322 limits a line to 998 characters.
 MAX_UNFOLDED_SUBJECT_LENGTH = 998 - len("Subject: ")
 
@@ -60,10 +59,12 @@ def encode_subject(subject: str) -> str:
 
 def format_part(content_type: str, body: str) -> list[str]:
     canonical_body = CRLF.encode().join(body.encode().splitlines())
+    encoded_body = b64encode(canonical_body).decode()
+    line_offsets = range(0, len(encoded_body), BASE64_LINE_LENGTH)
     return [
         f"--{BOUNDARY}",
         f"Content-Type: {content_type}; charset=utf-8",
         "Content-Transfer-Encoding: base64",
         "",
-        *BASE64_LINE_PATTERN.findall(b64encode(canonical_body).decode()),
+        *[encoded_body[offset : offset + BASE64_LINE_LENGTH] for offset in line_offsets],
     ]

@@ -1,7 +1,7 @@
 import hashlib
 from datetime import timedelta
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from bydusk.clock import get_current_time
@@ -12,6 +12,10 @@ from bydusk.tokens import generate_token
 SESSION_LIFETIME = timedelta(days=180)
 # Limits the sliding expiry to one write per session per interval.
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
+
+USER_SESSION_QUERY = select(UserSession).where(
+    UserSession.token_hash == bindparam("token_hash"), UserSession.expires_at > bindparam("now")
+)
 
 
 class InvalidSessionError(AuthenticationError):
@@ -46,10 +50,7 @@ def delete_expired_sessions(session: Session, user: User) -> None:
 def authenticate_session_token(session: Session, session_token: str) -> UserSession:
     now = get_current_time()
     user_session = session.scalar(
-        select(UserSession).where(
-            UserSession.token_hash == hash_session_token(session_token),
-            UserSession.expires_at > now,
-        )
+        USER_SESSION_QUERY, {"token_hash": hash_session_token(session_token), "now": now}
     )
     if user_session is None:
         raise InvalidSessionError

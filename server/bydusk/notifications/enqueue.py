@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, ColumnElement, func, insert, literal, select, update
+from sqlalchemy import ARRAY, ColumnElement, bindparam, func, insert, select, update
 from sqlalchemy.orm import Session
 
 from bydusk.database import match_any
@@ -45,9 +45,21 @@ class DeliveryRow(NamedTuple):
         return 2 if self.kind in (NoticeKind.INVITE, NoticeKind.TRIP_PLAN) else 1
 
 
+INSERTED_COLUMNS = (*DeliveryRow._fields, "priority")
+UNNESTED_ARRAYS = [
+    func.unnest(bindparam(f"{name}_array", type_=ARRAY(getattr(Delivery, name).type)))
+    for name in INSERTED_COLUMNS
+]
+INSERT_STATEMENT = (
+    insert(Delivery)
+    .from_select(["id", *INSERTED_COLUMNS], select(func.gen_random_uuid(), *UNNESTED_ARRAYS))
+    .execution_options(dml_strategy="raw")
+)
+
+
 def enqueue_notices(session: Session, notices: Sequence[Notice]) -> None:
     """Insert one delivery per notice, recipient and available channel."""
-    if not notices:
+    if not any(notice.contact_link_ids or notice.includes_owner for notice in notices):
         return
     push_link_ids = find_push_contact_link_ids(
         session, (link_id for notice in notices for link_id in notice.contact_link_ids)
@@ -105,13 +117,8 @@ def enqueue_opt_out_notice(
 
 def insert_deliveries(session: Session, rows: Sequence[DeliveryRow]) -> None:
     """Insert rows in order, in one statement with an array parameter per column."""
-    column_names = [*DeliveryRow._fields, "priority"]
-    arrays = [
-        literal([getattr(row, name) for row in rows], ARRAY(getattr(Delivery, name).type))
-        for name in column_names
-    ]
-    values = select(func.gen_random_uuid(), *(func.unnest(array) for array in arrays))
-    session.execute(insert(Delivery).from_select(["id", *column_names], values))
+    arrays = {f"{name}_array": [getattr(row, name) for row in rows] for name in INSERTED_COLUMNS}
+    session.execute(INSERT_STATEMENT, arrays)
     session.info[HAS_NEW_DELIVERIES] = True
 
 

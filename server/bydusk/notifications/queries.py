@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, exists, false, select
+from sqlalchemy import any_, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from bydusk.database import match_any
@@ -23,13 +23,22 @@ from bydusk.models import (
 ALERT_KINDS = (NoticeKind.OVERDUE, NoticeKind.OVERDUE_REPEAT, NoticeKind.REOPENED)
 STATUS_PRECEDENCE = (DeliveryStatus.SENT, DeliveryStatus.QUEUED, DeliveryStatus.FAILED)
 
+USER_CHANNELS_QUERY = select(
+    User.id, User.email.is_not(None), exists().where(Device.user_id == User.id)
+).where(User.id == any_(bindparam("user_ids")))
+PUSH_LINK_IDS_QUERY = select(ContactLink.id).where(
+    ContactLink.id == any_(bindparam("link_ids")),
+    exists().where(Device.user_id == ContactLink.contact_user_id),
+)
+ALERTS_QUERY = (
+    select(Delivery)
+    .where(Delivery.trip_id == bindparam("trip_id"), Delivery.kind.in_(ALERT_KINDS))
+    .order_by(Delivery.sequence_number)
+)
 
-def can_receive_push(
-    session: Session, user_id: SQLColumnExpression[UUID | None]
-) -> ColumnElement[bool]:
-    if not session.info["is_push_enabled"]:
-        return false()
-    return exists().where(Device.user_id == user_id)
+
+def is_push_enabled(session: Session) -> bool:
+    return bool(session.info["is_push_enabled"])
 
 
 def list_channels(has_email: bool, has_push: bool) -> list[Channel]:
@@ -38,23 +47,17 @@ def list_channels(has_email: bool, has_push: bool) -> list[Channel]:
 
 
 def get_user_channels(session: Session, user_ids: Iterable[UUID]) -> dict[UUID, list[Channel]]:
-    rows = session.execute(
-        select(User.id, User.email.is_not(None), can_receive_push(session, User.id)).where(
-            match_any(User.id, user_ids)
-        )
-    )
-    return {user_id: list_channels(has_email, has_push) for user_id, has_email, has_push in rows}
+    rows = session.execute(USER_CHANNELS_QUERY, {"user_ids": list(user_ids)})
+    return {
+        user_id: list_channels(has_email, has_push=has_device and is_push_enabled(session))
+        for user_id, has_email, has_device in rows
+    }
 
 
 def find_push_contact_link_ids(session: Session, link_ids: Iterable[UUID]) -> set[UUID]:
-    return set(
-        session.scalars(
-            select(ContactLink.id).where(
-                match_any(ContactLink.id, link_ids),
-                can_receive_push(session, ContactLink.contact_user_id),
-            )
-        )
-    )
+    if not is_push_enabled(session):
+        return set()
+    return set(session.scalars(PUSH_LINK_IDS_QUERY, {"link_ids": list(link_ids)}))
 
 
 def get_channels(
@@ -72,11 +75,7 @@ def get_channels(
 
 def get_alert_statuses(session: Session, trip: Trip) -> dict[UUID, DeliveryStatus]:
     """Return each contact's best result over the channels and repeats of their latest alert."""
-    deliveries = session.scalars(
-        select(Delivery)
-        .where(Delivery.trip_id == trip.id, Delivery.kind.in_(ALERT_KINDS))
-        .order_by(Delivery.sequence_number)
-    )
+    deliveries = session.scalars(ALERTS_QUERY, {"trip_id": trip.id})
     latest_alerts: dict[UUID, list[Delivery]] = defaultdict(list)
     for delivery in deliveries:
         if delivery.contact_link_id is None:

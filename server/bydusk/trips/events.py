@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, insert, literal, select
+from sqlalchemy import ColumnElement, bindparam, exists, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from bydusk.changes import publish_trip_changes
@@ -30,6 +30,12 @@ EVENT_DESCRIPTIONS = {
     EventKind.CONTACT_ADDED: "{actor} was added as a contact",
     EventKind.CONTACT_OPTED_OUT: "{actor} stopped being a contact",
 }
+
+EVENTS_QUERY = (
+    select(TripEvent)
+    .where(TripEvent.trip_id == bindparam("trip_id"))
+    .order_by(TripEvent.sequence_number)
+)
 
 
 def record_event(session: Session, event: TripEvent) -> TripEvent:
@@ -100,9 +106,7 @@ def describe_event(event: TripEvent, time_zone: str) -> str:
 
 
 def get_events(session: Session, trip: Trip) -> list[TripEventResponse]:
-    events = session.scalars(
-        select(TripEvent).where(TripEvent.trip_id == trip.id).order_by(TripEvent.sequence_number)
-    )
+    events = session.scalars(EVENTS_QUERY, {"trip_id": trip.id})
     return [
         TripEventResponse(
             id=event.id,

@@ -3,7 +3,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import delete, select, text
+from sqlalchemy import bindparam, delete, select, text
 from sqlalchemy.orm import Session
 
 from bydusk.changes import publish_trip_changes
@@ -17,6 +17,12 @@ from bydusk.trips.transitions import can_reopen_trip
 MAX_POSITION_COUNT = 20_000
 MAX_TRACK_POINT_COUNT = 200
 
+LAST_POSITION_QUERY = (
+    select(Position)
+    .where(Position.trip_id == bindparam("trip_id"))
+    .order_by(Position.recorded_at.desc())
+    .limit(1)
+)
 # One JSON parameter avoids the per-row cost of executemany.
 INSERT_POSITIONS_STATEMENT = text("""
     INSERT INTO positions (trip_id, received_at, recorded_at, lat, lon, accuracy_m, battery_level)
@@ -85,12 +91,7 @@ def delete_excess_positions(session: Session, trip_id: UUID) -> None:
 
 
 def get_last_position(session: Session, trip_id: UUID) -> PositionReport | None:
-    position = session.scalar(
-        select(Position)
-        .where(Position.trip_id == trip_id)
-        .order_by(Position.recorded_at.desc())
-        .limit(1)
-    )
+    position = session.scalar(LAST_POSITION_QUERY, {"trip_id": trip_id})
     return None if position is None else PositionReport.model_validate(position)
 
 

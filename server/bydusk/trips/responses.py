@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from bydusk.models import EventKind, Trip, TripEvent
@@ -12,6 +12,10 @@ from bydusk.trips.photos import has_photo
 from bydusk.trips.positions import get_last_position
 from bydusk.trips.schemas import LabelledPoint, TripContactResponse, TripResponse, TripSummary
 from bydusk.trips.trip_contacts import get_trip_contact_links
+
+INITIAL_RETURN_TIME_QUERY = select(TripEvent.return_at).where(
+    TripEvent.trip_id == bindparam("trip_id"), TripEvent.kind == EventKind.START
+)
 
 
 def build_trip_summary(trip: Trip, was_help_called: bool) -> TripSummary:
@@ -49,11 +53,7 @@ def build_trip_response(session: Session, trip: Trip) -> TripResponse:
 
 
 def get_planned_duration(session: Session, trip: Trip) -> timedelta:
-    initial_return_at = session.scalar(
-        select(TripEvent.return_at).where(
-            TripEvent.trip_id == trip.id, TripEvent.kind == EventKind.START
-        )
-    )
+    initial_return_at = session.scalar(INITIAL_RETURN_TIME_QUERY, {"trip_id": trip.id})
     return (initial_return_at or trip.return_at) - trip.started_at
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from bydusk.changes import publish_trip_changes
@@ -31,15 +31,17 @@ from bydusk.trips.events import record_contact_event
 from bydusk.trips.locks import lock_trip, lock_trips
 from bydusk.trips.schedule import build_unexpired_trip_condition
 
+CONTACT_LINKS_QUERY = (
+    select(ContactLink)
+    .join(TripContact)
+    .where(TripContact.trip_id == bindparam("trip_id"), TripContact.revoked_at.is_(None))
+    .order_by(ContactLink.contact_name, ContactLink.id)
+)
+
 
 def get_trip_contact_links(session: Session, trip: Trip) -> Sequence[ContactLink]:
     """Return the links whose access to the trip is not revoked, ordered by name."""
-    return session.scalars(
-        select(ContactLink)
-        .join(TripContact)
-        .where(TripContact.trip_id == trip.id, TripContact.revoked_at.is_(None))
-        .order_by(ContactLink.contact_name, ContactLink.id)
-    ).all()
+    return session.scalars(CONTACT_LINKS_QUERY, {"trip_id": trip.id}).all()
 
 
 def lock_accepted_links(
