@@ -25,7 +25,7 @@ test('undoing "reached" makes the trip overdue again', async ({ page, phone, sce
   const { traveller, viewer, link, recordOtherContactAction } = await scenarios.startOverdueTrip();
   await recordOtherContactAction('reached');
   await phone.signIn({ email: viewer.contact_email });
-  await pressPush(page, `/status/${link.token}`);
+  await pressPush(page, `/watched-trips/${link.token}`);
 
   await clickButton(page, /^Undo/);
   await clickButton(page, 'Turn it back on');
@@ -37,7 +37,7 @@ test('undoing "reached" makes the trip overdue again', async ({ page, phone, sce
 test('a new position appears on the open status screen', async ({ page, phone, scenarios }) => {
   const { viewer, link, uploadPosition } = await scenarios.startTrip();
   await phone.signIn({ email: viewer.contact_email });
-  await pressPush(page, `/status/${link.token}`);
+  await pressPush(page, `/watched-trips/${link.token}`);
   await waitForText(page, 'Live');
 
   await uploadPosition();
@@ -52,7 +52,7 @@ test('a removed contact’s open status screen becomes "Not available"', async (
 }) => {
   const { traveller, viewer, link } = await scenarios.startTrip();
   await phone.signIn({ email: viewer.contact_email });
-  await pressPush(page, `/status/${link.token}`);
+  await pressPush(page, `/watched-trips/${link.token}`);
   await waitForText(page, 'Live');
 
   await traveller.http.delete(`/contacts/${viewer.id}`);

@@ -8,7 +8,7 @@ const PATHS_BY_SCREEN = {
   watching: '/watching',
   history: '/history',
   'trip-details': '/past-trips/id',
-  status: '/status/token',
+  status: '/watched-trips/token',
   invite: '/invites/token',
 };
 

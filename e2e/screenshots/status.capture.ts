@@ -12,7 +12,7 @@ describeVariants((variant) => {
     const { traveller, trip, viewer, link } = scenario;
     await scenarios.uploadTrackAndPhoto(scenario);
     await phone.signIn({ email: viewer.contact_email });
-    await pressPush(page, `/status/${link.token}`);
+    await pressPush(page, `/watched-trips/${link.token}`);
     await waitForText(page, 'Live');
     await captureLongScreen(variant, page, 'status-overdue');
 
@@ -48,7 +48,7 @@ describeVariants((variant) => {
     const { viewer, link, trip } = await scenarios.startTrip(tripOptions);
     await page.clock.install();
     await phone.signIn({ email: viewer.contact_email });
-    await pressPush(page, `/status/${link.token}`);
+    await pressPush(page, `/watched-trips/${link.token}`);
     await waitForText(page, 'Live');
     await captureScreen(page, 'status-active');
     await api.makeTripDue(trip.id, 900);

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
@@ -17,12 +16,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ACTIVE_TRIP_PATH, NEW_TRIP_PATH } from '@/constants/paths';
 import { CONTROL_MAX_FONT_SCALE, SHADOWS } from '@/constants/theme';
 import { useCurrentTrip } from '@/hooks/useCurrentTrip';
-import { useServices } from '@/hooks/useServices';
-import type { WatchingResponse } from '@/types/api.generated';
-
-function countAttentionItems({ travellers, invites }: WatchingResponse): number {
-  return invites.length + travellers.filter(({ trip }) => trip?.state === 'overdue').length;
-}
+import { useWatching } from '@/hooks/useWatching';
 
 function TripButton(): ReactElement {
   const isInProgress = useCurrentTrip()?.isInProgress;
@@ -41,10 +35,8 @@ function TripButton(): ReactElement {
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { data: attentionCount = 0 } = useQuery({
-    ...useServices().queries.watching(),
-    select: countAttentionItems,
-  });
+  const { travellers, invites } = useWatching();
+  const attentionCount = invites.length + travellers.filter(({ isUrgent }) => isUrgent).length;
 
   const renderTab = (
     routeName: string,

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 export function openStatus(statusToken: string): void {
-  router.navigate(`/status/${statusToken}`);
+  router.navigate(`/watched-trips/${statusToken}`);
 }
 
 export function openInvite(inviteToken: string): void {

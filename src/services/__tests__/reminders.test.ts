@@ -243,10 +243,10 @@ describe('a notification tap', () => {
   it('on a push keeps its path through sign-in', async () => {
     const app = await createScenario({ isSignedIn: false });
 
-    await app.fakes.notifier.pressRemotePush('/status/abc');
+    await app.fakes.notifier.pressRemotePush('/watched-trips/abc');
     await app.services.session.signIn();
 
-    expect(getPendingPath(app)).toBe('/status/abc');
+    expect(getPendingPath(app)).toBe('/watched-trips/abc');
   });
 
   it.each(['https://example.com', '//example.com'])('ignores the path %s', async (path) => {

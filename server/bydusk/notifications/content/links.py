@@ -37,7 +37,7 @@ def build_app_path(context: NoticeContext) -> str:
         case ContactContext(is_trip_deleted=True):
             return "/watching"
         case ContactContext():
-            return f"/status/{context.trip_contact.status_token}"
+            return f"/watched-trips/{context.trip_contact.status_token}"
         case InviteContext():
             return f"/invites/{context.contact_link.invite_token}"
         case OptOutContext(snapshot=None):

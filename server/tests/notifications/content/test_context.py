@@ -55,7 +55,7 @@ def test_batch_keeps_each_recipients_own_status_token(session, trip):
     contexts = load_notice_contexts(session, deliveries)
 
     assert [render_push(contexts[delivery.id]).data["path"] for delivery in deliveries] == [
-        f"/status/{trip_contact.status_token}" for trip_contact in trip.contacts
+        f"/watched-trips/{trip_contact.status_token}" for trip_contact in trip.contacts
     ]
 
 

@@ -23,7 +23,7 @@ def test_contact_notice_opens_own_status_page(render_notice, trip, contact_link,
     notice = render_notice(kind)
 
     assert_has_link(notice.email, f"/web/status/{status_token}")
-    assert notice.push.data == {"path": f"/status/{status_token}"}
+    assert notice.push.data == {"path": f"/watched-trips/{status_token}"}
 
 
 @pytest.mark.parametrize("kind", STATUS_LINK_KINDS)

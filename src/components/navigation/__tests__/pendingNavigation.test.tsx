@@ -18,13 +18,13 @@ async function signIn() {
 
 it('opens the path of a tapped push', async () => {
   const { fakes } = await renderApp('/', { data: createData() });
-  await applyChange(() => fakes.notifier.pressRemotePush('/status/token'));
+  await applyChange(() => fakes.notifier.pressRemotePush('/watched-trips/token'));
   expect(await screen.findByText(STATUS_HEADLINE)).toBeOnTheScreen();
 });
 
 it('opens the path of a tapped push after sign-in', async () => {
   const { fakes } = await renderApp('/', { isSignedIn: false, data: createData() });
-  await applyChange(() => fakes.notifier.pressRemotePush('/status/token'));
+  await applyChange(() => fakes.notifier.pressRemotePush('/watched-trips/token'));
   await signIn();
   expect(await screen.findByText(STATUS_HEADLINE)).toBeOnTheScreen();
 });
@@ -52,7 +52,7 @@ it('leaves no sign-in screen in the back stack after such a link', async () => {
 });
 
 it('goes back to Home from a screen that a link opened', async () => {
-  await renderApp('/status/token', { data: createData() });
+  await renderApp('/watched-trips/token', { data: createData() });
   await pressButton('Back');
   expect(screen).toHavePathname('/');
 });
@@ -60,7 +60,7 @@ it('goes back to Home from a screen that a link opened', async () => {
 it.each(['signOut', 'expireSession'] as const)(
   'does not open the previous account’s screen for the next account after %s',
   async (methodName) => {
-    const { api, services } = await renderApp('/status/token', { data: createData() });
+    const { api, services } = await renderApp('/watched-trips/token', { data: createData() });
     await screen.findByText(STATUS_HEADLINE);
     await applyChange(() => services.session[methodName]());
     api.data.user = buildUser({ id: 'user-noor', display_name: 'Noor' });

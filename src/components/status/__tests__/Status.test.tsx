@@ -17,7 +17,9 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 const COORDINATES = '46.52300, -121.45120';
 
 function renderStatus(overrides = {}) {
-  return renderApp('/status/token', { data: { statuses: { token: buildStatus(overrides) } } });
+  return renderApp('/watched-trips/token', {
+    data: { statuses: { token: buildStatus(overrides) } },
+  });
 }
 
 function buildStatusPosition(ageMinutes: number, description = 'Within 8 m') {

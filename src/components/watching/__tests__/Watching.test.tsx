@@ -12,11 +12,21 @@ function renderWatching(watching: object, path = '/watching') {
   return renderApp(path, { data: { watching: { travellers: [], invites: [], ...watching } } });
 }
 
+it('counts a traveller past the cached deadline in the tab badge', async () => {
+  const { fakes } = await renderWatching(
+    { travellers: [buildTraveller('Jonas', {}, 1)] },
+    '/history',
+  );
+  await applyChange(() => fakes.network.setOnline(false));
+  await advanceTime(32 * MINUTE_MS);
+  expect(screen.getByLabelText('Watching, 1 to look at')).toBeOnTheScreen();
+});
+
 describe.each(['/', '/watching'])('travellers on %s', (path) => {
   it('opens a traveller’s status', async () => {
     await renderWatching({ travellers: [buildTraveller('Jonas')] }, path);
     await pressButton(/Out now/);
-    expect(screen).toHavePathname('/status/status-Jonas');
+    expect(screen).toHavePathname('/watched-trips/status-Jonas');
   });
 
   it('does not show a traveller as on time after the cached deadline', async () => {
