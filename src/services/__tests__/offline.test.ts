@@ -3,7 +3,6 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { errorResponse, flushPromises, NETWORK_FAILURE } from '../../../test/createTestServices';
 import {
   advanceBy,
-  createScenario,
   createTripScenario,
   getIsoTimeAt,
   getTimeMs,
