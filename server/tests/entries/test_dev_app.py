@@ -73,7 +73,7 @@ def test_due_control_alerts_the_watcher_by_email_and_push(client, use_login, smt
         pushes = wait_until(lambda: client.get("/dev/pushes").json())
 
     assert "Maya is overdue" in subjects[0]
-    assert pushes[0]["data"]["path"].startswith("/status/")
+    assert pushes[0]["data"]["path"].startswith("/watched-trips/")
 
 
 def test_due_control_defaults_to_ten_seconds(client, session, owner, time_machine):
