@@ -1,6 +1,7 @@
 """Text forms of lists, instants, durations, distances and coordinates."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 import utm
@@ -39,6 +40,8 @@ def format_clock_time(instant: datetime, time_zone: str) -> str:
     return f"{local_time.hour % 12 or 12}:{local_time:%M %p} {format_zone_name(local_time)}"
 
 
+# A trip's notices format the same few instants once per sentence and recipient.
+@lru_cache(maxsize=1024)
 def format_instant(instant: datetime, time_zone: str) -> str:
     """Return text such as 'Sat 9 Oct, 2:00 PM PDT'."""
     local_time = instant.astimezone(ZoneInfo(time_zone))

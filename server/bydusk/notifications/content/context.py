@@ -37,7 +37,11 @@ TRIPS_QUERY = (
         exists().where(TripEvent.trip_id == Trip.id, TripEvent.kind == EventKind.CANCEL),
     )
     .where(Trip.id == any_(bindparam("trip_ids")))
-    .options(joinedload(Trip.owner, innerjoin=True), joinedload(Trip.contacts))
+    .options(
+        joinedload(Trip.owner, innerjoin=True),
+        # PostgreSQL evaluates an inner join nested in this outer join for every trip's contacts.
+        joinedload(Trip.contacts).joinedload(TripContact.contact_link, innerjoin=False),
+    )
 )
 CONTACT_ACTIONS_QUERY = (
     select(TripEvent)
