@@ -2,32 +2,27 @@ from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, true
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy import select, text
+from sqlalchemy.orm import Session
 
-from bydusk.models import Position, Trip
+from bydusk.models import Position
 
 MAX_PRECISE_ACCURACY_M = 100
 
-NEWEST_POSITION_QUERY = (
-    select(Position).where(Position.trip_id == Trip.id).order_by(Position.recorded_at.desc())
-)
-LastPosition = aliased(Position, NEWEST_POSITION_QUERY.limit(1).lateral())
-LastPrecisePosition = aliased(
-    Position,
-    NEWEST_POSITION_QUERY.where(
-        LastPosition.accuracy_m > MAX_PRECISE_ACCURACY_M,
-        Position.accuracy_m <= MAX_PRECISE_ACCURACY_M,
-    )
-    .limit(1)
-    .lateral(),
-)
-REPORTED_POSITIONS_QUERY = (
-    select(LastPosition, LastPrecisePosition)
-    .select_from(Trip)
-    .join(LastPosition, true())
-    .outerjoin(LastPrecisePosition, true())
-    .where(Trip.id.in_(bindparam("trip_ids")))
+# Not aliased(): a subquery alias populates its columns on first use, which is not thread-safe.
+# UNION merges a trip's two rows if its last position is precise.
+REPORTED_POSITIONS_QUERY = select(Position).from_statement(
+    text(f"""
+        SELECT reported.* FROM unnest(CAST(:trip_ids AS uuid[])) AS trip (id), LATERAL (
+            (SELECT * FROM positions WHERE trip_id = trip.id ORDER BY recorded_at DESC LIMIT 1)
+            UNION (
+                SELECT * FROM positions
+                WHERE trip_id = trip.id AND accuracy_m <= {MAX_PRECISE_ACCURACY_M}
+                ORDER BY recorded_at DESC LIMIT 1
+            )
+        ) AS reported
+        ORDER BY recorded_at DESC
+    """)
 )
 
 
@@ -41,6 +36,7 @@ def get_reported_positions(
     session: Session, trip_ids: Iterable[UUID]
 ) -> dict[UUID, ReportedPositions]:
     """Return an entry for each of trip_ids, including the trips without a position."""
-    positions = dict.fromkeys(trip_ids, ReportedPositions())
-    rows = session.execute(REPORTED_POSITIONS_QUERY, {"trip_ids": list(positions)})
-    return positions | {last.trip_id: ReportedPositions(last, precise) for last, precise in rows}
+    positions: dict[UUID, list[Position]] = {trip_id: [] for trip_id in trip_ids}
+    for position in session.scalars(REPORTED_POSITIONS_QUERY, {"trip_ids": list(positions)}):
+        positions[position.trip_id].append(position)
+    return {trip_id: ReportedPositions(*rows) for trip_id, rows in positions.items()}
