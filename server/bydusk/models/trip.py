@@ -96,7 +96,7 @@ class TripContact(Base):
     status_token: Mapped[str] = mapped_column(unique=True, default=generate_token)
     # Time at which the first overdue notice was enqueued. Delivery rows hold the send results.
     alerted_at: Mapped[datetime | None]
-    # Set by removal or opt-out; status_token is invalid from then on.
+    # Set by removal or opt-out, unless status_token has expired; it is invalid from then on.
     revoked_at: Mapped[datetime | None]
 
     trip: Mapped[Trip] = relationship(back_populates="contacts")

@@ -2,12 +2,24 @@
 
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session, contains_eager, joinedload
 
 from bydusk.errors import NotFoundError
 from bydusk.models import Trip, TripContact
-from bydusk.trips.schedule import build_unexpired_trip_condition
+from bydusk.trips.schedule import IS_TRIP_UNEXPIRED
+from bydusk.trips.trip_contacts import HAS_ACCESS
+
+TRIP_CONTACTS_QUERY = (
+    select(TripContact)
+    .join(TripContact.trip)
+    .join(TripContact.contact_link)
+    .where(TripContact.status_token == any_(bindparam("tokens")), HAS_ACCESS, IS_TRIP_UNEXPIRED)
+    .options(
+        contains_eager(TripContact.contact_link),
+        contains_eager(TripContact.trip).joinedload(Trip.owner, innerjoin=True),
+    )
+)
 
 
 def begin_snapshot(session: Session) -> None:
@@ -16,16 +28,7 @@ def begin_snapshot(session: Session) -> None:
 
 
 def find_trip_contacts(session: Session, status_tokens: Iterable[str]) -> Sequence[TripContact]:
-    return session.scalars(
-        select(TripContact)
-        .join(TripContact.trip)
-        .where(
-            TripContact.status_token.in_(status_tokens),
-            TripContact.revoked_at.is_(None),
-            build_unexpired_trip_condition(),
-        )
-        .options(contains_eager(TripContact.trip).joinedload(Trip.owner, innerjoin=True))
-    ).all()
+    return session.scalars(TRIP_CONTACTS_QUERY, {"tokens": list(status_tokens)}).all()
 
 
 def get_trip_contact_by_token(session: Session, status_token: str) -> TripContact:
@@ -45,7 +48,7 @@ def get_running_trip_by_status_token(session: Session, status_token: str) -> Tri
 def get_trip_by_owner_token(session: Session, owner_token: str) -> Trip:
     trip = session.scalar(
         select(Trip)
-        .where(Trip.owner_token == owner_token, build_unexpired_trip_condition())
+        .where(Trip.owner_token == owner_token, IS_TRIP_UNEXPIRED)
         .options(joinedload(Trip.owner, innerjoin=True))
     )
     if trip is None:

@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import ColumnElement, or_
+from sqlalchemy import bindparam, or_
 
 from bydusk.clock import get_current_time
 from bydusk.errors import InvalidInputError
@@ -19,6 +19,13 @@ STATUS_LINK_LIFETIME = timedelta(days=7)
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 # Offsets from overdue_at at which the overdue notice is repeated.
 REPEAT_OFFSETS = tuple(timedelta(hours=hours) for hours in (0.5, 2, 6, 12, 24))
+
+# callable_ is evaluated at each execution.
+IS_TRIP_UNEXPIRED = or_(
+    Trip.ended_at.is_(None),
+    Trip.ended_at
+    > bindparam("min_ended_at", callable_=lambda: get_current_time() - STATUS_LINK_LIFETIME),
+)
 
 
 def validate_return_lead(return_at: datetime) -> None:
@@ -45,7 +52,3 @@ def compute_next_notice_time(overdue_at: datetime, now: datetime) -> datetime | 
 def clamp_device_time(trip: Trip, device_time: datetime) -> datetime:
     """Limit a device timestamp to the range from trip.started_at to the server time."""
     return min(max(device_time, trip.started_at), get_current_time()).astimezone(UTC)
-
-
-def build_unexpired_trip_condition() -> ColumnElement[bool]:
-    return or_(Trip.ended_at.is_(None), Trip.ended_at > get_current_time() - STATUS_LINK_LIFETIME)

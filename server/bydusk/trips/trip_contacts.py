@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from bydusk.changes import publish_trip_changes
 from bydusk.clock import get_current_time
+from bydusk.database import match_any
 from bydusk.errors import ConflictError, InvalidInputError, NotFoundError
 from bydusk.models import (
     RUNNING_STATES,
@@ -29,12 +30,14 @@ from bydusk.notifications.enqueue import (
 from bydusk.tokens import generate_token
 from bydusk.trips.events import record_contact_event
 from bydusk.trips.locks import lock_trip, lock_trips
-from bydusk.trips.schedule import build_unexpired_trip_condition
+from bydusk.trips.schedule import IS_TRIP_UNEXPIRED
 
+# revoke_trip_access leaves revoked_at unset on expired trips, so the link's state counts too.
+HAS_ACCESS = TripContact.revoked_at.is_(None) & (ContactLink.state == ContactState.ACCEPTED)
 CONTACT_LINKS_QUERY = (
     select(ContactLink)
     .join(TripContact)
-    .where(TripContact.trip_id == bindparam("trip_id"), TripContact.revoked_at.is_(None))
+    .where(TripContact.trip_id == bindparam("trip_id"), HAS_ACCESS)
     .order_by(ContactLink.contact_name, ContactLink.id)
 )
 
@@ -95,16 +98,21 @@ def add_trip_contact(session: Session, trip: Trip, contact_link_id: UUID) -> Non
 
 
 def revoke_trip_access(session: Session, contact_link: ContactLink, is_opt_out: bool) -> None:
-    """Revoke the status tokens and cancel the queued deliveries of a locked contact_link."""
-    has_access = (TripContact.contact_link_id == contact_link.id) & TripContact.revoked_at.is_(None)
+    """Revoke the unexpired status tokens and cancel the deliveries of a locked contact_link."""
+    is_granted = (TripContact.contact_link_id == contact_link.id) & TripContact.revoked_at.is_(None)
     visible_trips = lock_trips(
         session,
-        Trip.id.in_(select(TripContact.trip_id).where(has_access)),
-        build_unexpired_trip_condition(),
+        Trip.id.in_(select(TripContact.trip_id).where(is_granted)),
+        IS_TRIP_UNEXPIRED,
     )
-    session.execute(update(TripContact).where(has_access).values(revoked_at=get_current_time()))
+    visible_trip_ids = [trip.id for trip in visible_trips]
+    session.execute(
+        update(TripContact)
+        .where(is_granted, match_any(TripContact.trip_id, visible_trip_ids))
+        .values(revoked_at=get_current_time())
+    )
     cancel_queued_deliveries(session, contact_link_id=contact_link.id)
-    publish_trip_changes(session, [trip.id for trip in visible_trips])
+    publish_trip_changes(session, visible_trip_ids)
 
     if is_opt_out:
         running_trip = next((trip for trip in visible_trips if trip.state in RUNNING_STATES), None)

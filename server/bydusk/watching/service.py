@@ -8,7 +8,7 @@ from bydusk.contacts.invites import get_invite_state
 from bydusk.contacts.schemas import InviteState
 from bydusk.database import match_any
 from bydusk.models import ContactLink, ContactState, Trip, TripContact, TripState, User
-from bydusk.trips.schedule import build_unexpired_trip_condition
+from bydusk.trips.schedule import IS_TRIP_UNEXPIRED
 from bydusk.watching.schemas import PendingInvite, WatchedTraveller, WatchedTrip, WatchingResponse
 
 
@@ -20,7 +20,7 @@ def get_visible_trips(session: Session, link_ids: Iterable[UUID]) -> dict[UUID, 
         .where(
             match_any(TripContact.contact_link_id, link_ids),
             TripContact.revoked_at.is_(None),
-            build_unexpired_trip_condition(),
+            IS_TRIP_UNEXPIRED,
         )
         # A later row replaces an earlier one in the result, so a running trip comes last.
         .order_by(Trip.ended_at.asc().nulls_last())

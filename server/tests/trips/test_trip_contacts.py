@@ -1,7 +1,7 @@
 import pytest
 
 from bydusk.models import ContactState, NoticeKind
-from tests.factories import insert_contact_link
+from tests.factories import insert_contact_link, insert_ended_trips
 from tests.trips.support import get_error, get_event_kinds, get_recipient_names, get_status_path
 
 
@@ -62,6 +62,24 @@ def test_removal_revokes_status_tokens_of_every_trip(client, session, maya, sam,
 
     status_paths = [get_status_path(session, trip_id, sam) for trip_id in trip_ids]
     assert [client.get(path).status_code for path in status_paths] == [404, 404]
+
+
+def test_removed_contact_is_not_listed_on_expired_trip(session, maya, sam, dad):
+    expired_trip = insert_ended_trips(session, maya.user, [sam, dad], trip_count=8)[-1]
+
+    maya.remove_contact(sam)
+
+    contacts = maya.get_trip(expired_trip.id)["contacts"]
+    assert [contact["contact_name"] for contact in contacts] == ["Dad"]
+
+
+def test_removal_outlasts_a_clock_that_is_set_back(client, session, maya, sam, set_time):
+    expired_trip = insert_ended_trips(session, maya.user, [sam], trip_count=8)[-1]
+    maya.remove_contact(sam)
+
+    set_time("08:00", day_offset=-3)
+
+    assert client.get(get_status_path(session, expired_trip.id, sam)).status_code == 404
 
 
 def test_removal_keeps_access_of_other_contacts(client, session, maya, sam, dad, trip_id):
