@@ -2,8 +2,9 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import bindparam, delete, select, text
+from sqlalchemy import bindparam, select, text
 from sqlalchemy.orm import Session
 
 from bydusk.changes import publish_trip_changes
@@ -30,6 +31,13 @@ INSERT_POSITIONS_STATEMENT = text("""
     FROM json_populate_recordset(NULL::positions, :reports)
     ON CONFLICT DO NOTHING
 """)
+# Counting takes half as long as an OFFSET from the newest position.
+DELETE_EXCESS_STATEMENT = text("""
+    DELETE FROM positions WHERE trip_id = :trip_id AND recorded_at = ANY(ARRAY(
+        SELECT recorded_at FROM positions WHERE trip_id = :trip_id ORDER BY recorded_at
+        LIMIT (SELECT greatest(count(*) - :max_count, 0) FROM positions WHERE trip_id = :trip_id)
+    ))
+""")
 # Indexing into arrays needs one scan; row_number() would need a second one for the row count.
 TRACK_QUERY = text("""
     WITH track AS (
@@ -42,6 +50,7 @@ TRACK_QUERY = text("""
         LATERAL (SELECT sample * last_index / greatest(last_sample, 1) AS index) AS indexes
     ORDER BY sample
 """)
+TRACK_ADAPTER = TypeAdapter(list[TrackPoint])
 
 
 def get_max_recorded_at(trip: Trip) -> datetime:
@@ -69,25 +78,8 @@ def store_positions(session: Session, trip: Trip, reports: Sequence[PositionRepo
             "reports": to_json(valid_reports).decode(),
         },
     )
-    delete_excess_positions(session, trip.id)
+    session.execute(DELETE_EXCESS_STATEMENT, {"trip_id": trip.id, "max_count": MAX_POSITION_COUNT})
     publish_trip_changes(session, [trip.id])
-
-
-def delete_excess_positions(session: Session, trip_id: UUID) -> None:
-    newest_excess_time = (
-        select(Position.recorded_at)
-        .where(Position.trip_id == trip_id)
-        .order_by(Position.recorded_at.desc())
-        .offset(MAX_POSITION_COUNT)
-        .limit(1)
-        .scalar_subquery()
-    )
-    session.execute(
-        delete(Position).where(
-            Position.trip_id == trip_id, Position.recorded_at <= newest_excess_time
-        ),
-        execution_options={"synchronize_session": False},
-    )
 
 
 def get_last_position(session: Session, trip_id: UUID) -> PositionReport | None:
@@ -98,4 +90,4 @@ def get_last_position(session: Session, trip_id: UUID) -> PositionReport | None:
 def get_track(session: Session, trip_id: UUID) -> list[TrackPoint]:
     """Return evenly spaced positions, oldest first, including the first and the last."""
     rows = session.execute(TRACK_QUERY, {"trip_id": trip_id, "max_count": MAX_TRACK_POINT_COUNT})
-    return [TrackPoint(lat=lat, lon=lon) for lat, lon in rows]
+    return TRACK_ADAPTER.validate_python([{"lat": lat, "lon": lon} for lat, lon in rows.all()])
