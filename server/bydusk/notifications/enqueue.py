@@ -5,13 +5,13 @@ from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, ColumnElement, bindparam, func, insert, select, update
+from sqlalchemy import ARRAY, ColumnElement, any_, bindparam, func, insert, select, update
 from sqlalchemy.orm import Session
 
-from bydusk.database import match_any
 from bydusk.models import Channel, ContactLink, Delivery, DeliveryStatus, NoticeKind, Trip
 from bydusk.notifications.queries import (
     find_push_contact_link_ids,
+    get_owner_channels,
     get_user_channels,
     list_channels,
 )
@@ -55,6 +55,15 @@ INSERT_STATEMENT = (
     .from_select(["id", *INSERTED_COLUMNS], select(func.gen_random_uuid(), *UNNESTED_ARRAYS))
     .execution_options(dml_strategy="raw")
 )
+CANCEL_STATEMENT = (
+    update(Delivery)
+    .where(Delivery.status == DeliveryStatus.QUEUED)
+    .values(status=DeliveryStatus.CANCELLED)
+    .execution_options(synchronize_session=False)
+)
+CANCEL_OUTDATED_STATEMENT = CANCEL_STATEMENT.where(
+    Delivery.trip_id == any_(bindparam("trip_ids")), IS_OUTDATED
+)
 
 
 def enqueue_notices(session: Session, notices: Sequence[Notice]) -> None:
@@ -64,13 +73,9 @@ def enqueue_notices(session: Session, notices: Sequence[Notice]) -> None:
     push_link_ids = find_push_contact_link_ids(
         session, (link_id for notice in notices for link_id in notice.contact_link_ids)
     )
-    trips = session.execute(
-        select(Trip.id, Trip.owner_id).where(
-            match_any(Trip.id, (notice.trip_id for notice in notices))
-        )
+    owner_channels = get_owner_channels(
+        session, [notice.trip_id for notice in notices if notice.includes_owner]
     )
-    owner_ids = {trip.id: trip.owner_id for trip in trips}
-    owner_channels = get_user_channels(session, owner_ids.values())
 
     rows: list[DeliveryRow] = []
     for notice in notices:
@@ -79,7 +84,7 @@ def enqueue_notices(session: Session, notices: Sequence[Notice]) -> None:
             for link_id in notice.contact_link_ids
         }
         if notice.includes_owner:
-            recipients[None] = owner_channels[owner_ids[notice.trip_id]]
+            recipients[None] = owner_channels[notice.trip_id]
         notice_id = uuid4()
         rows.extend(
             DeliveryRow(notice_id, notice.kind, channel, link_id, notice.trip_id, notice.event_id)
@@ -110,7 +115,7 @@ def enqueue_opt_out_notice(
     notice_id = uuid4()
     rows = [
         DeliveryRow(notice_id, NoticeKind.CONTACT_OPTED_OUT, channel, contact_link.id, trip_id)
-        for channel in get_user_channels(session, [contact_link.owner_id])[contact_link.owner_id]
+        for channel in get_user_channels(session, contact_link.owner_id)
     ]
     insert_deliveries(session, rows)
 
@@ -145,13 +150,8 @@ def cancel_queued_deliveries(
 
 def cancel_outdated_deliveries(session: Session, trip_ids: Iterable[UUID]) -> None:
     """Cancel the queued deliveries that are untrue in the trips' current states."""
-    cancel_deliveries(session, match_any(Delivery.trip_id, trip_ids), IS_OUTDATED)
+    session.execute(CANCEL_OUTDATED_STATEMENT, {"trip_ids": list(trip_ids)})
 
 
 def cancel_deliveries(session: Session, *conditions: ColumnElement[bool]) -> None:
-    session.execute(
-        update(Delivery)
-        .where(Delivery.status == DeliveryStatus.QUEUED, *conditions)
-        .values(status=DeliveryStatus.CANCELLED)
-        .execution_options(synchronize_session="fetch")
-    )
+    session.execute(CANCEL_STATEMENT.where(*conditions))

@@ -23,9 +23,13 @@ from bydusk.models import (
 ALERT_KINDS = (NoticeKind.OVERDUE, NoticeKind.OVERDUE_REPEAT, NoticeKind.REOPENED)
 STATUS_PRECEDENCE = (DeliveryStatus.SENT, DeliveryStatus.QUEUED, DeliveryStatus.FAILED)
 
-USER_CHANNELS_QUERY = select(
-    User.id, User.email.is_not(None), exists().where(Device.user_id == User.id)
-).where(User.id == any_(bindparam("user_ids")))
+USER_CHANNEL_COLUMNS = (User.email.is_not(None), exists().where(Device.user_id == User.id))
+USER_CHANNELS_QUERY = select(*USER_CHANNEL_COLUMNS).where(User.id == bindparam("user_id"))
+OWNER_CHANNELS_QUERY = (
+    select(Trip.id, *USER_CHANNEL_COLUMNS)
+    .join(Trip.owner)
+    .where(Trip.id == any_(bindparam("trip_ids")))
+)
 PUSH_LINK_IDS_QUERY = select(ContactLink.id).where(
     ContactLink.id == any_(bindparam("link_ids")),
     exists().where(Device.user_id == ContactLink.contact_user_id),
@@ -46,11 +50,19 @@ def list_channels(has_email: bool, has_push: bool) -> list[Channel]:
     return [channel for channel, is_available in availability.items() if is_available]
 
 
-def get_user_channels(session: Session, user_ids: Iterable[UUID]) -> dict[UUID, list[Channel]]:
-    rows = session.execute(USER_CHANNELS_QUERY, {"user_ids": list(user_ids)})
+def get_user_channels(session: Session, user_id: UUID) -> list[Channel]:
+    has_email, has_device = session.execute(USER_CHANNELS_QUERY, {"user_id": user_id}).one()
+    return list_channels(has_email, has_push=has_device and is_push_enabled(session))
+
+
+def get_owner_channels(session: Session, trip_ids: list[UUID]) -> dict[UUID, list[Channel]]:
+    """Return the channels of each trip's owner by trip id."""
+    if not trip_ids:
+        return {}
+    rows = session.execute(OWNER_CHANNELS_QUERY, {"trip_ids": trip_ids})
     return {
-        user_id: list_channels(has_email, has_push=has_device and is_push_enabled(session))
-        for user_id, has_email, has_device in rows
+        trip_id: list_channels(has_email, has_push=has_device and is_push_enabled(session))
+        for trip_id, has_email, has_device in rows
     }
 
 
@@ -75,6 +87,8 @@ def get_channels(
 
 def get_alert_statuses(session: Session, trip: Trip) -> dict[UUID, DeliveryStatus]:
     """Return each contact's best result over the channels and repeats of their latest alert."""
+    if trip.overdue_at is None:
+        return {}
     deliveries = session.scalars(ALERTS_QUERY, {"trip_id": trip.id})
     latest_alerts: dict[UUID, list[Delivery]] = defaultdict(list)
     for delivery in deliveries:

@@ -20,7 +20,7 @@ from bydusk.status.schemas import (
     StatusResponse,
 )
 from bydusk.trips import transitions
-from bydusk.trips.events import get_events
+from bydusk.trips.events import build_event_response, get_events
 from bydusk.trips.photos import has_photo
 from bydusk.trips.positions import get_track
 from bydusk.trips.schemas import LabelledPoint
@@ -40,7 +40,10 @@ def list_available_actions(trip: Trip) -> list[ContactAction]:
 
 def get_status_events(session: Session, trip: Trip) -> list[StatusEvent]:
     return [
-        StatusEvent(**dict(event), time_label=format_instant(event.at, trip.time_zone))
+        StatusEvent(
+            **dict(build_event_response(event, trip.time_zone)),
+            time_label=format_instant(event.at, trip.time_zone),
+        )
         for event in get_events(session, trip)
     ]
 

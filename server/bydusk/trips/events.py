@@ -105,16 +105,16 @@ def describe_event(event: TripEvent, time_zone: str) -> str:
     return description
 
 
-def get_events(session: Session, trip: Trip) -> list[TripEventResponse]:
-    events = session.scalars(EVENTS_QUERY, {"trip_id": trip.id})
-    return [
-        TripEventResponse(
-            id=event.id,
-            kind=event.kind,
-            actor=event.actor,
-            note=event.note,
-            at=event.at,
-            description=describe_event(event, trip.time_zone),
-        )
-        for event in events
-    ]
+def get_events(session: Session, trip: Trip) -> Sequence[TripEvent]:
+    return session.scalars(EVENTS_QUERY, {"trip_id": trip.id}).all()
+
+
+def build_event_response(event: TripEvent, time_zone: str) -> TripEventResponse:
+    return TripEventResponse(
+        id=event.id,
+        kind=event.kind,
+        actor=event.actor,
+        note=event.note,
+        at=event.at,
+        description=describe_event(event, time_zone),
+    )

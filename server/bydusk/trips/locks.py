@@ -9,7 +9,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from bydusk.clock import get_current_time
@@ -19,23 +19,25 @@ from bydusk.models import Trip, TripState
 # Bounds the transaction size after a long outage.
 MAX_DUE_TRIP_COUNT = 2000
 
+LOCK_TRIPS_QUERY = (
+    select(Trip)
+    .order_by(Trip.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+LOCK_TRIP_QUERY = LOCK_TRIPS_QUERY.where(Trip.id == bindparam("trip_id"))
+
 
 def lock_trips(session: Session, *conditions: ColumnElement[bool]) -> Sequence[Trip]:
     """Lock the matching trips and reload their columns."""
-    return session.scalars(
-        select(Trip)
-        .where(*conditions)
-        .order_by(Trip.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    ).all()
+    return session.scalars(LOCK_TRIPS_QUERY.where(*conditions)).all()
 
 
 def lock_trip(session: Session, trip_id: UUID) -> Trip:
-    trips = lock_trips(session, Trip.id == trip_id)
-    if not trips:
+    trip = session.scalar(LOCK_TRIP_QUERY, {"trip_id": trip_id})
+    if trip is None:
         raise NotFoundError()
-    return trips[0]
+    return trip
 
 
 def lock_due_trip_ids(

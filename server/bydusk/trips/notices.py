@@ -4,13 +4,19 @@ from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.orm import Session
 
 from bydusk.clock import get_current_time
 from bydusk.database import match_any
 from bydusk.models import NoticeKind, TripContact, TripEvent
 from bydusk.notifications.enqueue import Notice, enqueue_notices
+
+ALERTED_LINK_IDS_QUERY = select(TripContact.contact_link_id).where(
+    TripContact.trip_id == bindparam("trip_id"),
+    TripContact.alerted_at.is_not(None),
+    TripContact.revoked_at.is_(None),
+)
 
 
 def enqueue_alerts(
@@ -41,16 +47,10 @@ def enqueue_alerts(
 
 def enqueue_alert_update(session: Session, event: TripEvent, kind: NoticeKind) -> None:
     """Enqueue a notice to the owner and the alerted contacts, except the actor of `event`."""
-    link_ids = session.scalars(
-        select(TripContact.contact_link_id).where(
-            TripContact.trip_id == event.trip_id,
-            TripContact.alerted_at.is_not(None),
-            TripContact.revoked_at.is_(None),
-            TripContact.contact_link_id.is_distinct_from(event.contact_link_id),
-        )
-    )
+    alerted_link_ids = session.scalars(ALERTED_LINK_IDS_QUERY, {"trip_id": event.trip_id})
+    link_ids = [link_id for link_id in alerted_link_ids if link_id != event.contact_link_id]
     is_contact_action = event.contact_link_id is not None
     notice = Notice(
-        kind, event.trip_id, list(link_ids), includes_owner=is_contact_action, event_id=event.id
+        kind, event.trip_id, link_ids, includes_owner=is_contact_action, event_id=event.id
     )
     enqueue_notices(session, [notice])

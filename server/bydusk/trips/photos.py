@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import Response
 from PIL import Image, ImageOps
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from bydusk.changes import publish_trip_changes
@@ -19,6 +19,8 @@ JPEG_QUALITY = 70
 INPUT_FORMATS = ("JPEG", "PNG", "WEBP")
 # Pillow reports malformed image or EXIF data with any of these types.
 MALFORMED_IMAGE_ERRORS = (OSError, SyntaxError, ValueError, TypeError, LookupError, struct.error)
+
+HAS_PHOTO_QUERY = select(exists().where(TripPhoto.trip_id == bindparam("trip_id")))
 
 
 def resize_photo(photo_file: BinaryIO) -> Image.Image:
@@ -59,7 +61,7 @@ def store_photo(session: Session, trip: Trip, jpeg_bytes: bytes) -> None:
 
 
 def has_photo(session: Session, trip_id: UUID) -> bool:
-    return session.scalars(select(exists().where(TripPhoto.trip_id == trip_id))).one()
+    return session.scalars(HAS_PHOTO_QUERY, {"trip_id": trip_id}).one()
 
 
 def get_photo_response(session: Session, trip_id: UUID) -> Response:

@@ -1,21 +1,17 @@
 """Builds the owner's view of a trip."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from bydusk.models import EventKind, Trip, TripEvent
 from bydusk.notifications.queries import get_alert_statuses, get_channels
-from bydusk.trips.events import get_events
+from bydusk.trips.events import build_event_response, get_events
 from bydusk.trips.photos import has_photo
 from bydusk.trips.positions import get_last_position
 from bydusk.trips.schemas import LabelledPoint, TripContactResponse, TripResponse, TripSummary
 from bydusk.trips.trip_contacts import get_trip_contact_links
-
-INITIAL_RETURN_TIME_QUERY = select(TripEvent.return_at).where(
-    TripEvent.trip_id == bindparam("trip_id"), TripEvent.kind == EventKind.START
-)
 
 
 def build_trip_summary(trip: Trip, was_help_called: bool) -> TripSummary:
@@ -40,7 +36,7 @@ def build_trip_response(session: Session, trip: Trip) -> TripResponse:
         **dict(build_trip_summary(trip, was_help_called)),
         grace_min=trip.grace_min,
         deadline_at=trip.deadline_at,
-        planned_duration_min=round(get_planned_duration(session, trip) / timedelta(minutes=1)),
+        planned_duration_min=round(get_planned_duration(trip, events) / timedelta(minutes=1)),
         owner_confirmed_at=trip.owner_confirmed_at,
         route_description=trip.route_description,
         gear_description=trip.gear_description,
@@ -48,13 +44,13 @@ def build_trip_response(session: Session, trip: Trip) -> TripResponse:
         has_photo=has_photo(session, trip.id),
         last_position=get_last_position(session, trip.id),
         contacts=get_trip_contacts(session, trip),
-        events=events,
+        events=[build_event_response(event, trip.time_zone) for event in events],
     )
 
 
-def get_planned_duration(session: Session, trip: Trip) -> timedelta:
-    initial_return_at = session.scalar(INITIAL_RETURN_TIME_QUERY, {"trip_id": trip.id})
-    return (initial_return_at or trip.return_at) - trip.started_at
+def get_planned_duration(trip: Trip, events: Sequence[TripEvent]) -> timedelta:
+    initial_return_times = (event.return_at for event in events if event.kind is EventKind.START)
+    return (next(initial_return_times, None) or trip.return_at) - trip.started_at
 
 
 def get_trip_contacts(session: Session, trip: Trip) -> list[TripContactResponse]:

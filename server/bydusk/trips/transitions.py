@@ -217,7 +217,7 @@ def reopen_trip(session: Session, trip_contact: TripContact, note: str | None) -
 def lock_trip_for_contact(session: Session, trip_contact: TripContact) -> Trip:
     trip = lock_trip(session, trip_contact.trip_id)
     # A revocation can commit while this transaction waits for the lock.
-    session.refresh(trip_contact)
+    session.refresh(trip_contact, ["revoked_at"])
     if trip_contact.revoked_at is not None:
         raise NotFoundError()
     check_contact_action_limit(session, trip_contact.contact_link_id)
