@@ -29,6 +29,10 @@ export function isRejection(error: unknown): error is ApiError {
   return error.status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(error.status);
 }
 
+export function isServerError(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status !== null && error.status >= 500;
+}
+
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return 'Something went wrong. Try again.';
   if (error.status === null) return 'Can’t reach Bydusk. Check your signal and try again.';

@@ -1,9 +1,9 @@
 import type { TripResponse } from '@/types/api.generated';
 import type { CommandOutcome, CommandPayload, TripCommand, TripRecord } from '@/types/trip';
-import { buildStartRequest } from '@/utils/tripCommands';
+import { buildStartRequest, isExtensionCommand } from '@/utils/tripCommands';
 import { describeConfirmedTrip, REJECTION_TITLES } from '@/utils/tripMessages';
 
-import { type ApiError, getErrorMessage, isRejection } from './apiError';
+import { type ApiError, getErrorMessage, isRejection, isServerError } from './apiError';
 import {
   buildRejectionNotification,
   buildStatusNotification,
@@ -17,8 +17,11 @@ type OutcomeListener = (outcome: CommandOutcome) => void;
 export interface CommandQueue {
   /** Calls `onOutcome` if the server confirms or rejects the command in this process. */
   enqueueCommand(tripId: string, payload: CommandPayload, onOutcome: OutcomeListener): void;
-  /** Sends commands in order until none is left. Rejects at the first retryable failure. */
-  sendCommands(signal: AbortSignal): Promise<void>;
+  /**
+   * Sends commands in order. Skips an extend or a check-in that gets a 5xx, leaving it queued, and
+   * resolves to the errors of those. Rejects at any other retryable failure.
+   */
+  sendCommands(signal: AbortSignal): Promise<ApiError[]>;
 }
 
 export function createCommandQueue(context: ServiceContext): CommandQueue {
@@ -27,11 +30,17 @@ export function createCommandQueue(context: ServiceContext): CommandQueue {
   const getCommands = (): TripCommand[] => stores.tripRecord.getState().commands;
 
   async function removeCommand(
-    { idempotencyKey }: TripCommand,
+    command: TripCommand,
     outcome: CommandOutcome,
     changes: Partial<TripRecord>,
   ): Promise<void> {
-    const commands = getCommands().filter((command) => command.idempotencyKey !== idempotencyKey);
+    const { idempotencyKey } = command;
+    const commandIndex = getCommands().findIndex((item) => item.idempotencyKey === idempotencyKey);
+    // Earlier commands are skipped extensions. A confirmed start or end means that their trip is over.
+    const keepsEarlier = outcome.status !== 'confirmed' || isExtensionCommand(command);
+    const commands = getCommands().filter((_item, index) =>
+      keepsEarlier ? index !== commandIndex : index > commandIndex,
+    );
     await updateTripRecord(context, { ...changes, commands });
     if (commands.length === 0) {
       await adapters.notifier.cancel(STATUS_NOTIFICATION_ID).catch(reportError);
@@ -84,15 +93,22 @@ export function createCommandQueue(context: ServiceContext): CommandQueue {
       void updateTripRecord(context, { commands: [...getCommands(), command], rejection: null });
     },
     async sendCommands(signal) {
-      try {
-        for (let command = getCommands()[0]; command; command = getCommands()[0]) {
-          stores.sync.setState({ isSending: true });
+      const errorsByKey = new Map<string, ApiError>();
+      const getNextCommand = (): TripCommand | undefined =>
+        getCommands().find(({ idempotencyKey }) => !errorsByKey.has(idempotencyKey));
+      for (let command = getNextCommand(); command; command = getNextCommand()) {
+        stores.sync.setState({ isSending: true });
+        try {
           await sendCommand(command, signal);
           stores.sync.setState({ hasFailed: false });
+        } catch (error) {
+          if (!isServerError(error) || !isExtensionCommand(command)) throw error;
+          errorsByKey.set(command.idempotencyKey, error);
+        } finally {
+          stores.sync.setState({ isSending: false });
         }
-      } finally {
-        stores.sync.setState({ isSending: false });
       }
+      return getCommands().flatMap(({ idempotencyKey }) => errorsByKey.get(idempotencyKey) ?? []);
     },
   };
 }

@@ -61,8 +61,7 @@ export function createSyncService(context: ServiceContext, positions: PositionQu
 
   // One request is in flight at a time, so an older snapshot never replaces a newer one.
   async function runSteps(signal: AbortSignal): Promise<void> {
-    await commands.sendCommands(signal);
-    const errors: unknown[] = [];
+    const errors: unknown[] = await commands.sendCommands(signal);
     for (const runStep of [positions.uploadPositions, refreshSnapshot, uploadPendingPhotos]) {
       try {
         await runStep(signal);

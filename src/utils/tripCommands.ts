@@ -10,6 +10,11 @@ export function isEndCommand(command: TripCommand): command is EndCommand {
   return command.kind === 'back' || command.kind === 'cancel';
 }
 
+/** An extend or a check-in. Neither moves the return time earlier, so their order is irrelevant. */
+export function isExtensionCommand(command: TripCommand): boolean {
+  return command.kind === 'extend' || command.kind === 'checkin';
+}
+
 /** The return time after the server has applied `commands`, none of which moves it earlier. */
 export function getRequestedReturnAtMs(returnAt: string, commands: TripCommand[]): number {
   const requestedTimes = commands.flatMap((command) => {

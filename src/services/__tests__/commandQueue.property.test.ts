@@ -44,8 +44,8 @@ const EVENTS = {
 };
 
 const pickKey = (options: object) => fc.constantFrom(...Object.keys(options));
-const getAppliedKinds = ({ api }: Scenario) =>
-  [...api.data.trips].reverse().flatMap(({ events }) => events.map(({ kind }) => kind));
+const getAppliedKeys = ({ api }: Scenario) =>
+  [...api.data.trips].reverse().flatMap(({ events }) => events.map(({ id }) => id));
 
 function assertNoFalseAssurance(app: Scenario) {
   const trip = app.getTrip();
@@ -69,21 +69,26 @@ async function runSteps(steps: string[], faults: string[]) {
   jest.setSystemTime(getTimeMs('10:00'));
   const app = await createScenario();
   const remainingFaults = [...faults];
-  app.api.override('*', ({ idempotencyKey }, handleRequest) =>
-    FAULTS[(idempotencyKey && remainingFaults.shift()) ?? 'none'](handleRequest),
-  );
-  const submittedKinds = [];
+  const skippedKeys = new Set();
+  app.api.override('*', ({ idempotencyKey, path }, handleRequest) => {
+    const fault = (idempotencyKey && remainingFaults.shift()) ?? 'none';
+    if (fault === 'serverError' && /extend|checkin/.test(path)) skippedKeys.add(idempotencyKey);
+    return FAULTS[fault](handleRequest);
+  });
+  const submittedCommands = [];
   const prematureConfirmations = [];
 
   for (const step of steps) {
-    const isInProgress = ['start', 'extend', 'checkin'].includes(submittedKinds.at(-1));
+    const isInProgress = ['start', 'extend', 'checkin'].includes(submittedCommands.at(-1)?.kind);
     if (step in EVENTS) {
       await EVENTS[step](app);
     } else if (isSignedIn(app) && !(isInProgress && step === 'start')) {
       const kind = isInProgress ? step : 'start';
-      const submittedCount = submittedKinds.push(kind);
-      void COMMANDS[kind](app).then(({ status }) => {
-        const isApplied = getAppliedKinds(app).length >= submittedCount;
+      const outcome = COMMANDS[kind](app);
+      const command = app.getRecord().commands.at(-1);
+      submittedCommands.push(command);
+      void outcome.then(({ status }) => {
+        const isApplied = getAppliedKeys(app).includes(command.idempotencyKey);
         if (status === 'confirmed' && !isApplied) prematureConfirmations.push(kind);
       });
     }
@@ -98,14 +103,21 @@ async function runSteps(steps: string[], faults: string[]) {
   await EVENTS.signIn(app);
   await advanceBy(2 * MINUTE_MS);
 
-  expect(getAppliedKinds(app)).toEqual(submittedKinds);
+  const omitSkipped = (keys: string[]) => keys.filter((key) => !skippedKeys.has(key));
+  const getKeys = (commands) => commands.map(({ idempotencyKey }) => idempotencyKey);
+  const runningTripId = app.api.data.trips.find((trip) => trip.ended_at === null)?.id;
+  const runningTripKeys = getKeys(
+    submittedCommands.filter(({ tripId }) => tripId === runningTripId),
+  );
+  expect(omitSkipped(getAppliedKeys(app))).toEqual(omitSkipped(getKeys(submittedCommands)));
+  expect(getAppliedKeys(app)).toEqual(expect.arrayContaining(runningTripKeys));
   expect(prematureConfirmations).toEqual([]);
   expect(app.getRecord()).toMatchObject({ commands: [], rejection: null });
   app.terminate();
 }
 
 it(
-  'applies each command once, in order, and shows none as done before the server has',
+  'applies each command once, in order unless skipped, and shows none as done before the server has',
   async () => {
     const steps = fc.array(fc.oneof(pickKey(COMMANDS), pickKey(EVENTS)), {
       maxLength: 30,
