@@ -5,7 +5,7 @@ from bydusk.account.service import publish_user_change
 from bydusk.auth.sessions import lock_user
 from bydusk.changes import publish_trip_changes
 from bydusk.models import ContactLink, Trip, User, deadline_jobs
-from bydusk.notifications.closing import detach_closing_notices
+from bydusk.notifications.closing import detach_account_notices
 from bydusk.settings import Settings
 from bydusk.trips.locks import lock_trips
 
@@ -21,7 +21,7 @@ def delete_user(session: Session, settings: Settings, user: User) -> None:
     )
     trips = lock_trips(session, Trip.owner_id == user.id)
 
-    detach_closing_notices(session, settings, trips)
+    detach_account_notices(session, settings, user.id, trips)
     publish_trip_changes(session, [trip.id for trip in trips])
     publish_user_change(session, user)
 

@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session, aliased
 from bydusk.clock import get_current_time
 from bydusk.database import match_any
 from bydusk.models import Channel, Delivery, DeliveryStatus
+from bydusk.notifications.closing import purge_detached_deliveries
 from bydusk.notifications.enqueue import cancel_deliveries
 from bydusk.notifications.render import NoticeContext, load_notice_contexts
 from bydusk.notifications.validity import IS_OUTDATED
@@ -83,6 +84,7 @@ def lease_valid_deliveries(session: Session, delivery_ids: Sequence[UUID]) -> Se
     deliveries = session.scalars(LEASE_STATEMENT, parameters).all()
     if outdated_ids := set(delivery_ids) - {delivery.id for delivery in deliveries}:
         cancel_deliveries(session, match_any(Delivery.id, outdated_ids))
+        purge_detached_deliveries(session, outdated_ids)
     return deliveries
 
 

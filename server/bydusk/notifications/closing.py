@@ -1,29 +1,49 @@
 """Closing notices that outlive a deleted trip or account."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
+from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import delete, or_, select, update
 from sqlalchemy.orm import Session
 
 from bydusk.database import match_any
-from bydusk.models import RUNNING_STATES, Delivery, DeliveryStatus, NoticeKind, Trip
-from bydusk.notifications.enqueue import Notice, enqueue_notices
+from bydusk.models import RUNNING_STATES, ContactLink, Delivery, DeliveryStatus, NoticeKind, Trip
+from bydusk.notifications.enqueue import Notice, cancel_deliveries, enqueue_notices
 from bydusk.notifications.messages import MESSAGE_ADAPTER, render_message
 from bydusk.notifications.render import load_notice_contexts
+from bydusk.notifications.validity import IS_DETACHED, IS_OUTDATED
 from bydusk.settings import Settings
 
 CLOSING_KINDS = (NoticeKind.IS_BACK, NoticeKind.REACHED, NoticeKind.ACCOUNT_DELETED)
 
 
-def detach_closing_notices(session: Session, settings: Settings, trips: Sequence[Trip]) -> None:
-    """Render the contacts' unsent closing notices into rows that reference no other row.
+def detach_account_notices(
+    session: Session, settings: Settings, owner_id: UUID, trips: Sequence[Trip]
+) -> None:
+    """Make the unsent closing notices of an account reference no other row.
 
-    Call it before deleting trips, with their rows locked. A running trip, which only the deletion
-    of an account removes, gets an ACCOUNT_DELETED notice for the contacts who were alerted.
+    Call it before deleting the account, with its contact links and all its trips locked. A running
+    trip gets an ACCOUNT_DELETED notice for the contacts who were alerted.
     """
+    link_ids = select(ContactLink.id).where(ContactLink.owner_id == owner_id)
+    is_to_contact = Delivery.contact_link_id.in_(link_ids)
+    # Without contact_link_id, IS_OUTDATED can no longer be evaluated at send time.
+    cancel_deliveries(session, is_to_contact, IS_OUTDATED)
     running_trips = [trip for trip in trips if trip.state in RUNNING_STATES]
     enqueue_notices(session, [create_account_deleted_notice(trip) for trip in running_trips])
+    detach_trip_notices(session, settings, trips)
+    session.execute(
+        update(Delivery)
+        .where(is_to_contact, IS_DETACHED, Delivery.status == DeliveryStatus.QUEUED)
+        .values(contact_link_id=None)
+    )
 
+
+def detach_trip_notices(session: Session, settings: Settings, trips: Sequence[Trip]) -> None:
+    """Render the contacts' unsent closing notices into rows that do not reference their trips.
+
+    Call it before deleting trips, with their rows locked.
+    """
     unfinished_deliveries = session.scalars(
         select(Delivery)
         .where(
@@ -44,8 +64,17 @@ def detach_closing_notices(session: Session, settings: Settings, trips: Sequence
         if message is not None:
             defer_past_leases(delivery, unfinished_deliveries)
             delivery.rendered_message = MESSAGE_ADAPTER.dump_python(message, mode="json")
-            delivery.trip_id = delivery.event_id = delivery.contact_link_id = None
+            delivery.trip_id = delivery.event_id = None
     session.flush()
+
+
+def purge_detached_deliveries(session: Session, delivery_ids: Collection[UUID]) -> None:
+    """Delete those of delivery_ids that are detached and will not be attempted again."""
+    if delivery_ids:
+        is_finished = Delivery.status != DeliveryStatus.QUEUED
+        session.execute(
+            delete(Delivery).where(match_any(Delivery.id, delivery_ids), IS_DETACHED, is_finished)
+        )
 
 
 def create_account_deleted_notice(trip: Trip) -> Notice:

@@ -15,7 +15,7 @@ from bydusk.notifications.queries import (
     get_user_channels,
     list_channels,
 )
-from bydusk.notifications.validity import IS_OUTDATED
+from bydusk.notifications.validity import IS_DETACHED, IS_OUTDATED
 
 # Key in Session.info. The worker wakes when a session that has it commits.
 HAS_NEW_DELIVERIES = "has_new_deliveries"
@@ -137,7 +137,8 @@ def cancel_queued_deliveries(
     """Cancel the queued deliveries that match every given filter."""
     if trip_id is None and contact_link_id is None:
         raise ValueError("trip_id or contact_link_id is required")
-    conditions: list[ColumnElement[bool]] = []
+    # The worker cancels a detached delivery, because it also purges the row.
+    conditions: list[ColumnElement[bool]] = [~IS_DETACHED]
     if trip_id is not None:
         conditions.append(Delivery.trip_id == trip_id)
     if contact_link_id is not None:

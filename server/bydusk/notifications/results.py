@@ -4,14 +4,14 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, any_, bindparam, case, delete, select, update
+from sqlalchemy import ColumnElement, any_, bindparam, case, select, update
 from sqlalchemy.orm import Session
 
 from bydusk.changes import CONTACTS_CHANNEL, publish_changes, publish_trip_changes
 from bydusk.clock import get_current_time
 from bydusk.database import match_any
 from bydusk.models import ContactLink, Delivery, DeliveryStatus, NoticeKind
-from bydusk.notifications.closing import CLOSING_KINDS
+from bydusk.notifications.closing import CLOSING_KINDS, purge_detached_deliveries
 from bydusk.notifications.queries import ALERT_KINDS
 
 RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=5), timedelta(minutes=15))
@@ -57,7 +57,9 @@ def record_results(session: Session, results: Sequence[SendResult]) -> None:
         if result.failure is not None:
             record_failure(session, result.delivery, result.failure)
     deliveries = [result.delivery for result in results]
-    purge_detached_deliveries(session, deliveries)
+    # Not filtered by rendered_message, as a deletion can detach a delivery during its send.
+    closing_ids = [delivery.id for delivery in deliveries if delivery.kind in CLOSING_KINDS]
+    purge_detached_deliveries(session, closing_ids)
     publish_status_changes(session, deliveries)
 
 
@@ -74,19 +76,6 @@ def record_failure(session: Session, delivery: Delivery, failure: Failure) -> No
     else:
         next_attempt_at = get_current_time() + RETRY_DELAYS[delivery.attempts]
         session.execute(statement.values(next_attempt_at=next_attempt_at))
-
-
-def purge_detached_deliveries(session: Session, deliveries: Sequence[Delivery]) -> None:
-    """Delete the closing notices of deleted trips after their last attempt."""
-    if closing_ids := [delivery.id for delivery in deliveries if delivery.kind in CLOSING_KINDS]:
-        session.execute(
-            delete(Delivery).where(
-                match_any(Delivery.id, closing_ids),
-                # Read from the row, as a deletion can detach it during the send.
-                Delivery.rendered_message.is_not(None),
-                Delivery.status != DeliveryStatus.QUEUED,
-            )
-        )
 
 
 def publish_status_changes(session: Session, deliveries: Sequence[Delivery]) -> None:

@@ -76,6 +76,14 @@ IS_INVITE_CLOSED = and_(
         ContactLink.id == Delivery.contact_link_id, ContactLink.state != ContactState.INVITED
     ),
 )
+# A closing notice whose trip has been deleted.
+IS_DETACHED = Delivery.rendered_message.is_not(None)
+IS_DETACHED_RECIPIENT_REVOKED = and_(
+    IS_DETACHED,
+    exists().where(
+        ContactLink.id == Delivery.contact_link_id, ContactLink.state != ContactState.ACCEPTED
+    ),
+)
 IS_OUTDATED = or_(
     IS_UNTRUE,
     IS_CLOSING_SUPERSEDED,
@@ -83,4 +91,5 @@ IS_OUTDATED = or_(
     IS_ACCESS_REVOKED,
     IS_OPT_OUT_WITHDRAWN,
     IS_INVITE_CLOSED,
+    IS_DETACHED_RECIPIENT_REVOKED,
 )

@@ -83,6 +83,18 @@ def test_reached_notice_outlives_trip(
     assert "reached" in closing_subject
 
 
+def test_notice_of_deleted_trip_outlives_account(
+    maya, dad, resolved_trip_id, run_worker_until_idle, smtp_sink
+):
+    maya.delete_trip(resolved_trip_id).raise_for_status()
+    delete_account(maya)
+
+    run_worker_until_idle()
+
+    _, closing_subject = smtp_sink.get_subjects(dad.contact_email)
+    assert "reached" in closing_subject
+
+
 def test_detached_notice_is_retried(
     maya, sam, overdue_trip_id, run_worker_during_smtp_outage, run_worker_at, smtp_sink
 ):

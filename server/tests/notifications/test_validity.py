@@ -3,6 +3,7 @@
 import pytest
 
 from bydusk.models import NoticeKind
+from tests.notifications.support import get_deliveries
 from tests.trips.support import format_timestamp, get_recipient_names
 
 
@@ -40,6 +41,53 @@ def test_closing_retry_does_not_follow_alert_of_next_trip(
     run_worker_at("14:16")
 
     assert smtp_sink.get_subjects(dad.contact_email)[-1].startswith("Maya is overdue")
+
+
+def test_closing_retry_of_deleted_trip_does_not_follow_alert_of_next_trip(
+    maya, dad, trip_id, closing_kind, run_worker_at, smtp_sink
+):
+    maya.delete_trip(trip_id).raise_for_status()
+    start_elapsed_trip(maya, [dad])
+    run_worker_at("14:15")
+
+    run_worker_at("14:16")
+
+    assert smtp_sink.get_subjects(dad.contact_email)[-1].startswith("Maya is overdue")
+
+
+def test_account_deletion_drops_closing_retry_that_precedes_an_alert(
+    maya, dad, closing_kind, run_worker_at, smtp_sink
+):
+    start_elapsed_trip(maya, [dad])
+    run_worker_at("14:15")
+    maya.request("DELETE", "/account").raise_for_status()
+
+    run_worker_at("14:16")
+
+    subjects = smtp_sink.get_subjects(dad.contact_email)
+    assert [subject for subject in subjects if "the alert is over" in subject] == []
+
+
+def test_opt_out_stops_closing_retry_of_deleted_trip(
+    client, maya, dad, trip_id, closing_kind, run_worker_at, smtp_sink
+):
+    maya.delete_trip(trip_id).raise_for_status()
+    client.post(f"/invites/{dad.invite_token}/opt-out").raise_for_status()
+
+    run_worker_at("14:16")
+
+    assert smtp_sink.get_subjects(dad.contact_email)[-1].startswith("Maya is overdue")
+
+
+def test_outdated_closing_notice_of_deleted_trip_is_purged(
+    session, maya, dad, trip_id, closing_kind, run_worker_at
+):
+    maya.delete_trip(trip_id).raise_for_status()
+    maya.remove_contact(dad).raise_for_status()
+
+    run_worker_at("14:16")
+
+    assert get_deliveries(session, kind=closing_kind) == []
 
 
 def test_closing_retry_reaches_contact_who_is_not_on_next_trip(
