@@ -87,8 +87,6 @@ def get_channels(
 
 def get_alert_statuses(session: Session, trip: Trip) -> dict[UUID, DeliveryStatus]:
     """Return each contact's best result over the channels and repeats of their latest alert."""
-    if trip.overdue_at is None:
-        return {}
     deliveries = session.scalars(ALERTS_QUERY, {"trip_id": trip.id})
     latest_alerts: dict[UUID, list[Delivery]] = defaultdict(list)
     for delivery in deliveries:
