@@ -1,7 +1,7 @@
 from datetime import timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Form, Response, WebSocket
+from fastapi import APIRouter, Form, Request, Response, WebSocket
 from pydantic import ValidationError
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -100,12 +100,15 @@ def submit_opt_out(session: DatabaseSession, token: str) -> Response:
 
 @router.post("/{action}")
 def submit_contact_action(
+    request: Request,
     session: DatabaseSession,
     settings: AppSettings,
     token: str,
     action: ContactAction,
     note: Annotated[str, Form()] = "",
 ) -> Response:
+    # After a server error, render_error_page offers to submit the note again.
+    request.state.submitted_note = note
     viewer = get_trip_contact_by_token(session, token)
     page_path = PAGE_PATH.format(token=token)
     try:

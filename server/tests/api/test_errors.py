@@ -61,6 +61,14 @@ def test_database_outage_renders_a_page_for_a_browser(client_without_database):
     assert response.headers["Content-Type"].startswith("text/html")
 
 
+def test_database_outage_returns_the_note_of_a_form(client_without_database):
+    response = client_without_database.post("/web/status/token/reached", data={"note": "At <km> 4"})
+
+    assert response.status_code == 503
+    assert 'method="post" action="/web/status/token/reached"' in response.text
+    assert ">At &lt;km&gt; 4</textarea>" in response.text
+
+
 def test_unexpected_error_reveals_no_detail(app):
     @app.get("/failure")
     def raise_error():

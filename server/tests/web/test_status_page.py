@@ -1,8 +1,11 @@
 from functools import partial
+from unittest.mock import Mock
 
 import pytest
+from fastapi.testclient import TestClient
 from markupsafe import Markup
 
+from bydusk.web import status_page
 from tests.concurrency import run_concurrently
 from tests.trips.support import get_event_kinds
 from tests.web.support import get_heading
@@ -83,6 +86,16 @@ def test_twenty_first_action_in_an_hour_is_refused_and_keeps_the_note(submit_for
 
     assert response.status_code == 429
     assert ">One more</textarea>" in response.text
+
+
+def test_unexpected_error_keeps_the_note(app, status_page_path, monkeypatch):
+    monkeypatch.setattr(status_page, "record_action_once", Mock(side_effect=RuntimeError))
+    client = TestClient(app, raise_server_exceptions=False)
+
+    response = client.post(f"{status_page_path}/help-called", data={"note": "Case 4471"})
+
+    assert response.status_code == 500
+    assert ">Case 4471</textarea>" in response.text
 
 
 def test_opt_out_ends_access(client, submit_form, status_page_path):
