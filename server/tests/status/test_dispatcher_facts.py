@@ -1,3 +1,5 @@
+import re
+
 import gpxpy
 import pytest
 
@@ -108,6 +110,26 @@ def test_gpx_lists_positions_in_recorded_order(client, get_status, upload_positi
 
     points = document.tracks[0].segments[0].points
     assert [(point.time.hour, point.latitude) for point in points] == [(10, 0.00001), (11, 46.52)]
+
+
+def test_gpx_writes_coordinates_without_an_exponent(client, status_path, upload_position):
+    upload_position("10:00", lat=0.00001)
+
+    document = client.get(f"{status_path}/track.gpx").text
+
+    assert re.findall(r'lat="([^"]+)"', document) == ["46.5033000", "0.0000100", "0.00001"]
+
+
+def test_gpx_marks_the_last_and_the_last_precise_position(client, status_path, upload_position):
+    upload_position("10:00", accuracy_m=8)
+    upload_position("11:00", accuracy_m=2200)
+
+    _start, *waypoints = gpxpy.parse(client.get(f"{status_path}/track.gpx").text).waypoints
+
+    assert [(point.name, point.time.hour, point.description) for point in waypoints] == [
+        ("Last position", 11, "Within 2.2 km"),
+        ("Last precise position", 10, "Within 8 m"),
+    ]
 
 
 MARKUP_LABEL = "</name><wpt/> & ]]> مريم 🥾"
