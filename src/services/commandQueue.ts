@@ -96,17 +96,19 @@ export function createCommandQueue(context: ServiceContext): CommandQueue {
       const errorsByKey = new Map<string, ApiError>();
       const getNextCommand = (): TripCommand | undefined =>
         getCommands().find(({ idempotencyKey }) => !errorsByKey.has(idempotencyKey));
-      for (let command = getNextCommand(); command; command = getNextCommand()) {
-        stores.sync.setState({ isSending: true });
-        try {
-          await sendCommand(command, signal);
-          stores.sync.setState({ hasFailed: false });
-        } catch (error) {
-          if (!isServerError(error) || !isExtensionCommand(command)) throw error;
-          errorsByKey.set(command.idempotencyKey, error);
-        } finally {
-          stores.sync.setState({ isSending: false });
+      try {
+        for (let command = getNextCommand(); command; command = getNextCommand()) {
+          stores.sync.setState({ isSending: true });
+          try {
+            await sendCommand(command, signal);
+            stores.sync.setState({ hasFailed: false });
+          } catch (error) {
+            if (!isServerError(error) || !isExtensionCommand(command)) throw error;
+            errorsByKey.set(command.idempotencyKey, error);
+          }
         }
+      } finally {
+        stores.sync.setState({ isSending: false });
       }
       return getCommands().flatMap(({ idempotencyKey }) => errorsByKey.get(idempotencyKey) ?? []);
     },
