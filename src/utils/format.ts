@@ -11,6 +11,7 @@ const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 1440;
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1609.344;
+const MAX_INLINE_NAME_LENGTH = 24;
 const RELATIVE_DAY_LABELS: Record<number, string> = {
   [-1]: 'Yesterday',
   0: 'Today',
@@ -131,6 +132,20 @@ export function formatMinutes(minuteCount: number): string {
 export function formatAge(instant: Instant, now: Instant = Date.now()): string {
   const minuteCount = dayjs(now).diff(instant, 'minute');
   return minuteCount < 1 ? 'just now' : `${formatMinutes(minuteCount)} ago`;
+}
+
+/** Shortens `text` to at most maxLength code points, the last of which is an ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = Array.from(text);
+  if (codePoints.length <= maxLength) return text;
+  return `${codePoints
+    .slice(0, maxLength - 1)
+    .join('')
+    .trimEnd()}…`;
+}
+
+export function truncateName(name: string): string {
+  return truncateText(name, MAX_INLINE_NAME_LENGTH);
 }
 
 /** "Sam", "Sam and Dad" or "Sam, Dad and Priya"; above maxNameCount, "Sam, Dad and 3 others". */

@@ -9,8 +9,11 @@ import type {
 } from '@/types/api.generated';
 import type { CommandKind, CurrentTrip } from '@/types/trip';
 
-import { formatAge, formatDistance, formatTimeWithDay } from './format';
+import { formatAge, formatDistance, formatTimeWithDay, truncateName, truncateText } from './format';
 import { joinContactNames, type Message } from './tripMessages';
+
+// The trip's timeline has the whole note.
+const MAX_BANNER_NOTE_LENGTH = 160;
 
 export type AlertState =
   'sending' | 'noSignal' | 'unconfirmed' | 'noContacts' | 'helpCalled' | 'overdue' | 'set';
@@ -63,10 +66,12 @@ export function describeOverdueTrip(trip: CurrentTrip, nowMs: number): Message |
   const results = describeAlertResults(details.contacts);
   const helpEvent = findLatestEvent(details, 'help_called');
   if (phase === 'helpCalled' && helpEvent) {
-    const note = helpEvent.note ? [`“${helpEvent.note}”`] : [];
+    const note = helpEvent.note
+      ? [`“${truncateText(helpEvent.note, MAX_BANNER_NOTE_LENGTH)}”`]
+      : [];
     const advice = 'If you’re safe, tell them now, so they can update the emergency services.';
     return {
-      title: `${helpEvent.actor} called for help at ${formatTimeWithDay(helpEvent.at, nowMs)}`,
+      title: `${truncateName(helpEvent.actor)} called for help at ${formatTimeWithDay(helpEvent.at, nowMs)}`,
       message: [...note, advice, ...results].join(' '),
     };
   }
@@ -125,7 +130,7 @@ export function describeFinishedTrip({ phase, details }: CurrentTrip): Message &
     return {
       tone: 'warning',
       title: 'No alert is set any more',
-      message: `${event?.actor ?? 'A contact'} says they reached you. If you’re still out, start a new trip.`,
+      message: `${truncateName(event?.actor ?? 'A contact')} says they reached you. If you’re still out, start a new trip.`,
     };
   }
   return {

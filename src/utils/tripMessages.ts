@@ -2,7 +2,13 @@ import { MINUTE_MS } from '@/constants/time';
 import type { TripResponse } from '@/types/api.generated';
 import type { CommandKind, CommandRejection, CurrentTrip, UnsentChange } from '@/types/trip';
 
-import { formatCoordinates, formatNames, formatTimeWithDay, formatZonedTime } from './format';
+import {
+  formatCoordinates,
+  formatNames,
+  formatTimeWithDay,
+  formatZonedTime,
+  truncateName,
+} from './format';
 
 // The time after a start within which the traveller is assumed to be at the start point.
 const DEPARTURE_WINDOW_MS = 15 * MINUTE_MS;
@@ -11,6 +17,10 @@ export interface Message {
   title: string;
   message: string;
 }
+
+/** Shown also while online, because a reported connection does not guarantee delivery. */
+export const END_CONDITION_TEXT =
+  'Your contacts may still be alerted until this reaches us, which needs signal.';
 
 export const UNSENT_TITLES: Record<CommandKind, string> = {
   start: 'Your alert isn’t confirmed yet',
@@ -30,7 +40,7 @@ export const REJECTION_TITLES: Record<CommandRejection['kind'], string> = {
 };
 
 export function joinContactNames(contacts: { contact_name: string }[]): string {
-  return formatNames(contacts.map(({ contact_name }) => contact_name));
+  return formatNames(contacts.map(({ contact_name }) => truncateName(contact_name)));
 }
 
 export function formatContactNames({ contacts }: TripResponse): string {

@@ -7,6 +7,7 @@ import { useServices } from '@/hooks/useServices';
 import { queryKeys } from '@/services/queryKeys';
 import type { ContactResponse } from '@/types/api.generated';
 import { describeContactRemoval } from '@/utils/contactMessages';
+import { truncateName } from '@/utils/format';
 
 interface RemoveContactSheetProps {
   contact: ContactResponse;
@@ -23,7 +24,7 @@ export function RemoveContactSheet({ contact, onClose }: RemoveContactSheetProps
 
   return (
     <ConfirmSheet
-      title={`Remove ${contact.contact_name}?`}
+      title={`Remove ${truncateName(contact.contact_name)}?`}
       message={describeContactRemoval(contact, trip)}
       confirmLabel="Remove contact"
       isDestructive

@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-import { formatTime, formatTimeWithDay, formatZonedTime } from '../format';
+import { formatTime, formatTimeWithDay, formatZonedTime, truncateText } from '../format';
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US' }],
@@ -33,4 +33,12 @@ it('names the default time zone if the phone does not know that of the trip', ()
   expect(formatZonedTime(INSTANT, 'Europe/Unknown')).toBe(
     formatZonedTime(INSTANT, DEFAULT_TIME_ZONE),
   );
+});
+
+it.each([
+  ['Priya', 'Priya'],
+  ['Sam Lee', 'Sam…'],
+  ['🥾🥾🥾🥾🥾🥾', '🥾🥾🥾🥾…'],
+])('truncates %s to 5 code points', (text, expectedText) => {
+  expect(truncateText(text, 5)).toBe(expectedText);
 });
