@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useServices } from '@/hooks/useServices';
 import { useTripCommand } from '@/hooks/useTripCommand';
+import { END_CONDITION_TEXT } from '@/utils/tripMessages';
 
 export function CancelTripSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { currentTrip } = useServices();
@@ -11,7 +12,7 @@ export function CancelTripSheet({ onClose }: { onClose: () => void }): ReactElem
     <ConfirmSheet
       isDestructive
       title="Cancel this trip?"
-      message="The alert is turned off, and no one is told."
+      message={`${END_CONDITION_TEXT} If it arrives in time, no one is told.`}
       confirmLabel="Cancel trip"
       cancelLabel="Keep it running"
       onClose={onClose}

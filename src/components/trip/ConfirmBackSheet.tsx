@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import { useTripCommand } from '@/hooks/useTripCommand';
 import type { CurrentTrip } from '@/types/trip';
+import { END_CONDITION_TEXT } from '@/utils/tripMessages';
 
 interface ConfirmBackSheetProps {
   trip: CurrentTrip;
@@ -36,9 +37,8 @@ export function ConfirmBackSheet({ trip, onClose }: ConfirmBackSheetProps): Reac
       }
     >
       <Text color="secondary" className="text-center">
-        {mayHaveAlerted
-          ? 'This ends your trip and stops your location. Anyone who was alerted hears that you’re back.'
-          : 'This ends your trip, stops your location and turns off the alert.'}
+        This ends your trip and stops your location. {END_CONDITION_TEXT}
+        {mayHaveAlerted && ' Then anyone who was alerted hears that you’re back.'}
       </Text>
     </Sheet>
   );

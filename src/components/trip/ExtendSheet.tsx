@@ -54,8 +54,8 @@ export function ExtendSheet({ trip, onClose }: ExtendSheetProps): ReactElement {
   return (
     <Sheet title="Extend your trip" onClose={onClose} footer={footer}>
       <Text color="secondary">
-        Your return time is {formatTimeWithDay(trip.returnAtMs, nowMs)}. The alert and your
-        reminders move with it.
+        Your return time is {formatTimeWithDay(trip.returnAtMs, nowMs)}. The alert moves only once
+        the new time reaches us, which needs signal.
       </Text>
       {customAtMs === null ? (
         <View className="flex-row gap-2">
