@@ -35,8 +35,8 @@ export function HomeTripCard(): ReactElement {
         <AlertBadge trip={trip} />
         <Icon icon={ChevronRight} />
       </Touchable>
-      <TripBanners trip={trip} />
-      <Countdown trip={trip} />
+      {!trip.isInProgress && <TripBanners trip={trip} />}
+      {trip.startDeferredUntilMs === null && <Countdown trip={trip} />}
       <View className="gap-2">
         <TripActions trip={trip} hasCheckIn={false} />
         {!trip.isInProgress && (
@@ -48,6 +48,8 @@ export function HomeTripCard(): ReactElement {
           />
         )}
       </View>
+      {/* Above "I'm back", a banner would push it off a small screen. */}
+      {trip.isInProgress && <TripBanners trip={trip} />}
     </Card>
   );
 }
