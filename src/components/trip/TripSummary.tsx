@@ -10,6 +10,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { DuskScene } from '@/components/ui/DuskScene';
+import { HeroTitle } from '@/components/ui/HeroHeader';
 import { LightStatusBar } from '@/components/ui/LightStatusBar';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -91,14 +92,9 @@ export function TripSummary({ trip, endedAt }: TripSummaryProps): ReactElement {
       <LightStatusBar />
       <View className="bg-sky-top" style={{ height: insets.top }} />
       <ScrollView bounces={false} contentContainerClassName="grow">
-        <View className="grow justify-center gap-2 px-5 pb-40 pt-8">
+        <View className="grow justify-center pb-40 pt-7">
           <DuskScene />
-          <Text variant="display" color="white" role="heading">
-            {title}
-          </Text>
-          <Text variant="lead" color="white">
-            {message}
-          </Text>
+          <HeroTitle variant="display" title={title} message={message} />
         </View>
         <View className="-mt-6 gap-3 px-5 pb-5">
           <SyncErrorBanners />

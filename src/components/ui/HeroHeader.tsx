@@ -24,11 +24,17 @@ export function HeroHeader({ trailing }: { trailing?: ReactNode }): ReactElement
   );
 }
 
-export function HeroTitle({ title, message }: { title: string; message: string }): ReactElement {
+interface HeroTitleProps {
+  title: string;
+  message: string;
+  variant?: 'display' | 'heading';
+}
+
+export function HeroTitle({ title, message, variant = 'heading' }: HeroTitleProps): ReactElement {
   return (
     <View className="gap-2 px-5 pt-1">
       <Text
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading'}
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : variant}
         color="white"
         role="heading"
       >
