@@ -124,6 +124,14 @@ describeVariants(({ getText, captureScreen }) => {
     await captureScreen(page, 'trip-cancelled');
   });
 
+  test('trip on a phone with an incorrect clock', async ({ api, page, phone }) => {
+    const { traveller } = await createRunningTrip(api);
+    await page.clock.setSystemTime(getTimeFromNow(-20));
+    await phone.signIn(traveller);
+    await openActiveTrip(page);
+    await capturePhase(page, 'wrong-clock', 'Your phone’s clock is 20 min slow');
+  });
+
   test('trip started without signal', async ({ api, page, phone }) => {
     const traveller = await api.createUser();
     const contact = await traveller.addAcceptedContact(getText('Sam'));
