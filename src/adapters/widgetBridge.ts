@@ -23,7 +23,7 @@ export interface WidgetTrip {
 
 export interface WidgetWeather {
   startPointLabel: string;
-  /** May be cached: label it with `brief.date`. */
+  /** May be cached: label it with `brief.date`, and hide it after that date. */
   brief: WeatherBrief;
 }
 

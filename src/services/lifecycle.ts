@@ -17,7 +17,7 @@ import type { SessionService } from './session.service';
 import type { SyncService } from './sync.service';
 import type { TrackingService } from './tracking.service';
 import { startTripDerivation } from './tripRecord';
-import { createWidgetTask } from './widget.service';
+import { createWidgetTask, getWidgetWeather } from './widget.service';
 
 interface Dependencies {
   currentTrip: CurrentTripService;
@@ -49,7 +49,8 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
   const updateWidget = createWidgetTask(context);
   const updateBackgroundTask = createSerialTask(async () => {
     const { trip } = stores.currentTrip.getState();
-    const isEnabled = trip?.isInProgress === true || sync.hasUnsentData();
+    const isEnabled =
+      trip?.isInProgress === true || sync.hasUnsentData() || getWidgetWeather(context) !== null;
     if (isEnabled !== isBackgroundTaskEnabled) await adapters.backgroundTask.setEnabled(isEnabled);
     isBackgroundTaskEnabled = isEnabled;
   }, reportError);
@@ -74,6 +75,12 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
   async function refreshAccountData(): Promise<void> {
     if (!stores.device.getState().isForeground) return;
     await Promise.all([session.refreshSession(), queryCache.prefetch()]);
+  }
+
+  async function runBackgroundTask(): Promise<void> {
+    await sync.flushQueues();
+    const isTripInProgress = stores.currentTrip.getState().trip?.isInProgress;
+    if (!isTripInProgress && getWidgetWeather(context)) await queryCache.prefetchWeather();
   }
 
   function handleAppOpen(): void {
@@ -119,6 +126,10 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
     void sync.waitForFlush().then(queryCache.prefetch);
   }
 
+  function handleQueryChange(): void {
+    if (isRestored) void Promise.all([updateWidget(), updateBackgroundTask()]);
+  }
+
   function setOnline(isOnline: boolean): void {
     if (isOnline !== stores.device.getState().isOnline) stores.device.setState({ isOnline });
     onlineManager.setOnline(isOnline);
@@ -138,7 +149,7 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
     const inputStores = Object.values(stores).filter((store) => store !== stores.tracking);
     subscriptions.push(
       ...inputStores.map((store) => store.subscribe(updateDevice)),
-      queryClient.getQueryCache().subscribe(updateWidget),
+      queryClient.getQueryCache().subscribe(handleQueryChange),
       stores.device.subscribe(handleDeviceChange),
       stores.tripRecord.subscribe(handleRecordChange),
       stores.permissions.subscribe(({ notifications }, previous) => {
@@ -165,7 +176,7 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
     startTripDerivation(stores),
     adapters.network.subscribe(setOnline),
     adapters.appState.subscribe(setForeground),
-    adapters.backgroundTask.subscribe(() => runHandler(sync.flushQueues)),
+    adapters.backgroundTask.subscribe(() => runHandler(runBackgroundTask)),
     adapters.notifier.subscribe((event) =>
       runHandler(() => handleNotificationEvent(context, dependencies, event)),
     ),

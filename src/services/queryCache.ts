@@ -56,6 +56,8 @@ export interface QueryCache {
   clear(): Promise<void>;
   /** Fetches the stale queries that the app needs offline, whichever screens were opened. */
   prefetch(): Promise<void>;
+  /** Fetches the forecast at the most recently used start point, if it is stale. */
+  prefetchWeather(): Promise<void>;
 }
 
 export function createQueryCache(context: ServiceContext, queries: Queries): QueryCache {
@@ -105,5 +107,6 @@ export function createQueryCache(context: ServiceContext, queries: Queries): Que
         prefetchWeather(),
       ]);
     },
+    prefetchWeather,
   };
 }

@@ -31,7 +31,7 @@ function getWidgetTrip({ stores }: ServiceContext): WidgetTrip | null {
   };
 }
 
-function getWidgetWeather({ stores, queryClient }: ServiceContext): WidgetWeather | null {
+export function getWidgetWeather({ stores, queryClient }: ServiceContext): WidgetWeather | null {
   const startPoint = queryClient.getQueryData<StartPointResponse[]>(queryKeys.startPoints)?.[0];
   if (!startPoint || !stores.session.getState().user?.is_weather_enabled) return null;
   const brief = queryClient.getQueryData<WeatherBrief>(queryKeys.weather(startPoint));

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-import { DAY_MS } from '@/constants/time';
+import { DAY_MS, HOUR_MS } from '@/constants/time';
 import type { WeatherBrief, WeatherCondition } from '@/types/api.generated';
 
 import { formatDate, formatTime, getEpochDay, getMeasurementSystem } from './format';
@@ -58,6 +58,13 @@ export function formatForecastDate(brief: WeatherBrief): string {
 /** Days from the current date in brief.time_zone to brief.date: 1 for a current brief. */
 export function getForecastDayOffset(brief: WeatherBrief, nowMs: number): number {
   return Date.parse(brief.date) / DAY_MS - getEpochDay(nowMs, brief.time_zone);
+}
+
+/** The first whole UTC hour at which brief.date has passed in brief.time_zone. */
+export function getForecastExpiryMs(brief: WeatherBrief): number {
+  let expiryMs = Date.parse(brief.date);
+  while (getForecastDayOffset(brief, expiryMs) >= 0) expiryMs += HOUR_MS;
+  return expiryMs;
 }
 
 /** "Tomorrow", "Today" or, for an older brief, its date. */

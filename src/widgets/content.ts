@@ -6,6 +6,8 @@ import {
   formatForecastDate,
   formatSunset,
   formatTemperature,
+  getForecastDayOffset,
+  getForecastExpiryMs,
 } from '@/utils/weatherFormat';
 
 /** Must equal the widget names in app.config.ts. */
@@ -73,7 +75,19 @@ export function buildTripContent(trip: WidgetTrip, atMs: number): WidgetContent 
   };
 }
 
-function buildWeatherContent({ startPointLabel, brief }: WidgetWeather): WidgetContent {
+function buildWeatherContent(
+  { startPointLabel, brief }: WidgetWeather,
+  atMs: number,
+): WidgetContent {
+  if (getForecastDayOffset(brief, atMs) < 0) {
+    return {
+      title: startPointLabel,
+      status: 'No forecast',
+      details: ['Tap to update it'],
+      color: 'content',
+      url: HOME_URL,
+    };
+  }
   const condition = brief.condition ? [CONDITION_LABELS[brief.condition]] : [];
   const sunset = brief.sunset ? [`Sunset ${formatSunset(brief)}`] : [];
   return {
@@ -88,7 +102,7 @@ function buildWeatherContent({ startPointLabel, brief }: WidgetWeather): WidgetC
 
 export function buildWidgetContent({ trip, weather }: WidgetState, atMs: number): WidgetContent {
   if (trip) return buildTripContent(trip, atMs);
-  if (weather) return buildWeatherContent(weather);
+  if (weather) return buildWeatherContent(weather, atMs);
   // Also shown when signed out, while the server may still hold a running trip.
   return {
     title: 'Bydusk',
@@ -102,4 +116,10 @@ export function buildWidgetContent({ trip, weather }: WidgetState, atMs: number)
 /** The times after `nowMs` at which the trip's content changes, in ascending order. */
 export function getTransitionTimes(trip: WidgetTrip, nowMs: number): number[] {
   return [...new Set([trip.returnAtMs, trip.deadlineAtMs])].filter((atMs) => atMs > nowMs);
+}
+
+/** The times after `nowMs` at which the result of `buildWidgetContent` changes. */
+export function getWidgetTransitionTimes({ trip, weather }: WidgetState, nowMs: number): number[] {
+  if (trip) return getTransitionTimes(trip, nowMs);
+  return weather ? [getForecastExpiryMs(weather.brief)].filter((atMs) => atMs > nowMs) : [];
 }

@@ -1,7 +1,12 @@
 import { createLiveActivity, createWidget } from 'expo-widgets';
 
 import { HOUR_MS } from '@/constants/time';
-import { buildWidgetContent, getTransitionTimes, WIDGET_NAME } from '@/widgets/content';
+import {
+  buildWidgetContent,
+  getTransitionTimes,
+  getWidgetTransitionTimes,
+  WIDGET_NAME,
+} from '@/widgets/content';
 import { IosWidget } from '@/widgets/IosWidget';
 import { buildLiveActivityProps, LiveActivity } from '@/widgets/LiveActivity';
 import { PALETTES } from '@/widgets/palettes';
@@ -24,7 +29,7 @@ export function createIosWidgetBridge(): WidgetBridge {
   let activityStartedAtMs = -Infinity;
 
   function updateWidget(state: WidgetState, nowMs: number): void {
-    const entryTimes = [nowMs, ...(state.trip ? getTransitionTimes(state.trip, nowMs) : [])];
+    const entryTimes = [nowMs, ...getWidgetTransitionTimes(state, nowMs)];
     widget.updateTimeline(
       entryTimes.map((atMs) => ({
         date: new Date(atMs),

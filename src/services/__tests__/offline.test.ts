@@ -112,6 +112,7 @@ describe('the command queue', () => {
 
   it('disables the background task when nothing is left to do', async () => {
     const app = await createTripScenario();
+    await app.services.session.updateAccount({ is_weather_enabled: false });
     expect(app.fakes.backgroundTask.state.isEnabled).toBe(true);
 
     await app.services.currentTrip.endTrip();

@@ -1,4 +1,4 @@
-import { buildStartPoint } from '../../../test/builders';
+import { buildStartPoint, buildWeather } from '../../../test/builders';
 import { flushPromises } from '../../../test/createTestServices';
 import {
   advanceTo,
@@ -60,6 +60,41 @@ describe('the widget state', () => {
       isAlertSet: false,
       warning: 'No one will be alerted',
     });
+  });
+});
+
+describe('the background task between trips', () => {
+  async function createBackgroundScenario() {
+    const app = await createScenario({ data: { startPoints: [buildStartPoint()] } });
+    await app.setForeground(false);
+    await advanceTo('12:00');
+    return app;
+  }
+
+  it('stays enabled while the widget has a forecast', async () => {
+    const { fakes } = await createBackgroundScenario();
+
+    expect(fakes.backgroundTask.state.isEnabled).toBe(true);
+  });
+
+  it('refreshes the widget’s forecast', async () => {
+    const { api, fakes } = await createBackgroundScenario();
+    api.data.weather = buildWeather({ tmax: 21 });
+
+    await fakes.backgroundTask.run();
+
+    expect(fakes.widgetBridge.state.weather.brief.tmax).toBe(21);
+  });
+
+  it('does not use location', async () => {
+    const { fakes } = await createBackgroundScenario();
+    const startUpdates = jest.spyOn(fakes.location, 'startUpdates');
+    const getCurrentFix = jest.spyOn(fakes.location, 'getCurrentFix');
+
+    await fakes.backgroundTask.run();
+
+    expect(startUpdates).not.toHaveBeenCalled();
+    expect(getCurrentFix).not.toHaveBeenCalled();
   });
 });
 

@@ -63,8 +63,20 @@ it('labels the forecast with its date', () => {
   expect(buildWidgetContent({ trip: null, weather }, NOON_MS).details[0]).toMatch(/^Sun, Oct 10/);
 });
 
+it.each([
+  ['2027-10-11T06:59Z', /°/],
+  ['2027-10-11T07:00Z', /^No forecast$/],
+])(
+  'shows a forecast only until its date ends at the start point (at %s)',
+  (time, expectedStatus) => {
+    const brief = { ...weather.brief, time_zone: 'America/Los_Angeles' };
+    const state = { trip: null, weather: { ...weather, brief } };
+    expect(buildWidgetContent(state, Date.parse(time)).status).toMatch(expectedStatus);
+  },
+);
+
 it('omits the sunset on a day without one', () => {
-  const polarWeather = { ...weather, brief: buildWeather({ sunset: null }) };
+  const polarWeather = { ...weather, brief: { ...weather.brief, sunset: null } };
   const { details } = buildWidgetContent({ trip: null, weather: polarWeather }, NOON_MS);
   expect(details.join()).not.toContain('Sunset');
 });

@@ -101,7 +101,10 @@ describe('Live Activity', () => {
 
 describe('home-screen widget', () => {
   it('shows the forecast between trips', () => {
-    const weather = { startPointLabel: 'Trailhead', brief: buildWeather({ condition: 'fog' }) };
+    const weather = {
+      startPointLabel: 'Trailhead',
+      brief: buildWeather({ date: '2027-10-10', condition: 'fog' }),
+    };
     expect(getText(renderWidget({ weather }))).toMatch(/Trailhead.*Fog.*Sunset/s);
   });
 

@@ -2,6 +2,7 @@ import { createLiveActivity, createWidget } from 'expo-widgets';
 
 import { HOUR_MS } from '@/constants/time';
 
+import { buildWeather } from '../../../../test/builders';
 import {
   buildWidgetTrip,
   DEADLINE_AT_MS,
@@ -98,6 +99,21 @@ it('adds widget entries at the return time and the deadline', async () => {
     RETURN_AT_MS,
     DEADLINE_AT_MS,
   ]);
+});
+
+it.each([
+  ['Pacific/Kiritimati', '2027-10-11T10:00Z'],
+  ['Asia/Kolkata', '2027-10-11T19:00Z'],
+  ['America/Los_Angeles', '2027-10-12T07:00Z'],
+])('adds a widget entry that removes a forecast for %s after its date', async (timeZone, time) => {
+  const brief = buildWeather({ date: '2027-10-11', time_zone: timeZone });
+  const state = { trip: null, weather: { startPointLabel: 'Trailhead', brief } };
+  await bridge.update(state, { isForeground: true });
+  const [entries] = updateTimeline.mock.lastCall;
+  expect(entries.at(-1)).toMatchObject({
+    date: new Date(time),
+    props: { content: { status: 'No forecast' } },
+  });
 });
 
 it('passes no null or undefined value to UserDefaults', async () => {
