@@ -8,6 +8,7 @@ import { runExpo } from './runExpo.mjs';
 
 const MAX_BUNDLE_BYTES = 6_000_000;
 const NON_PRODUCTION_PATH = /^\/(dev|test|e2e|src\/.*__tests__)\//;
+const PROMISE_POLYFILL_IMPORT = /(from|import|require\()\s*['"]promise(\/[^'"]*)?['"]/;
 
 describe('production bundles', () => {
   const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'bydusk-export-'));
@@ -28,6 +29,19 @@ describe('production bundles', () => {
         sources.filter((source) => NON_PRODUCTION_PATH.test(source)),
         [],
       );
+    });
+
+    // Crashlytics uploads the unredacted message of an unhandled rejection of the `promise` package.
+    // React Native installs that package as the global Promise only on an engine other than Hermes.
+    it(`${platform}: creates no promise that Crashlytics tracks`, () => {
+      const { sources, sourcesContent } = readJson(`${getBundlePath(platform)}.map`);
+      const importers = sources.filter((_source, index) =>
+        PROMISE_POLYFILL_IMPORT.test(sourcesContent[index]),
+      );
+      assert.deepEqual(importers.sort(), [
+        '/node_modules/@react-native-firebase/crashlytics/dist/module/handlers.js',
+        '/node_modules/react-native/Libraries/Promise.js',
+      ]);
     });
 
     // NativeWind bundles an empty stylesheet, without an error, if it misses the Tailwind config.
