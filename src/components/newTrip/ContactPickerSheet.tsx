@@ -80,7 +80,7 @@ export function ContactPickerSheet({ editor, onClose }: ContactPickerSheetProps)
           <Divider />
           <SwitchRow
             icon={Mail}
-            title="Email them the plan now"
+            title="Email them the plan"
             subtitle="Sent when your trip starts"
             value={draft.shouldSendPlan}
             onChange={(shouldSendPlan) => updateDraft({ shouldSendPlan })}

@@ -21,7 +21,7 @@ export function PermissionBanners(): ReactElement | null {
         tone="warning"
         icon={BellOff}
         title="Reminders will not show"
-        message="Notifications are off. Your contacts are still alerted if you’re late."
+        message="Notifications are off. Alerts to your contacts don’t depend on them."
         action={
           status === 'denied'
             ? { label: 'Open Settings', onPress: openSettings }

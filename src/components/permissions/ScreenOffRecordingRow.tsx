@@ -15,7 +15,7 @@ export function ScreenOffRecordingRow(): ReactElement {
       subtitle={
         isBackgroundTrackingEnabled
           ? 'During trips only. Uses more battery.'
-          : 'Now only while Bydusk is open.'
+          : 'Off: only while Bydusk is open.'
       }
       value={isBackgroundTrackingEnabled}
       onChange={(isEnabled) =>

@@ -68,7 +68,7 @@ it('sends the plan to the chosen contacts on request', async () => {
   });
   await pressButton(/Told if you’re late/);
   fireEvent.press(screen.getByRole('checkbox', { name: /Dad/ }));
-  fireEvent(screen.getByLabelText('Email them the plan now'), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Email them the plan'), 'valueChange', true);
   await pressButton('Done');
   await pressButton('Start');
   expect(api.requests.find(({ route }) => route === 'POST /trips')?.body).toMatchObject({

@@ -40,6 +40,15 @@ it('starts with a warning if notifications are refused', async () => {
   expect(screen.getByText('Reminders will not show')).toBeVisible();
 });
 
+it('does not promise an alert in that warning while the start is unsent', async () => {
+  const { fakes } = await renderPrimer();
+  fakes.notifier.setState({ promptAnswer: 'denied' });
+  await act(async () => fakes.network.setOnline(false));
+  await pressButton('Continue');
+  expect(await screen.findByText('Reminders will not show')).toBeVisible();
+  expect(screen.queryByText(/still alerted/)).toBeNull();
+});
+
 it('links to Settings if location is refused', async () => {
   const { fakes } = await renderPrimer();
   fakes.location.setState({ promptAnswer: 'denied' });
