@@ -1,7 +1,7 @@
 // Starts the mail inbox, the dev server and the app preview, and stops all three together.
 import { spawnSync } from 'node:child_process';
 
-import concurrently from 'concurrently';
+import { runCommands } from './runCommands.mjs';
 
 const PYTHON_PATH = 'server/.venv/bin/python';
 const INSTALL_COMMAND =
@@ -35,26 +35,23 @@ console.log(`
   The preview's first load bundles the app. Ctrl-C stops all three.
 `);
 
-const { result } = concurrently(
-  [
-    {
-      name: 'inbox',
-      command: `maildev --ip 127.0.0.1 --smtp ${SMTP_PORT} --web ${INBOX_PORT} --silent`,
-    },
-    {
-      name: 'server',
-      command: '.venv/bin/python -m dev',
-      cwd: 'server',
-      env: { PORT, SMTP_URL: process.env.SMTP_URL ?? `smtp://127.0.0.1:${SMTP_PORT}` },
-    },
-    {
-      name: 'preview',
-      command: `expo start dev/preview --port ${PREVIEW_PORT}`,
-      env: { EXPO_PUBLIC_API_URL: serverUrl, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  ],
-  { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },
-);
+const result = runCommands([
+  {
+    name: 'inbox',
+    command: `maildev --ip 127.0.0.1 --smtp ${SMTP_PORT} --web ${INBOX_PORT} --silent`,
+  },
+  {
+    name: 'server',
+    command: '.venv/bin/python -m dev',
+    cwd: 'server',
+    env: { PORT, SMTP_URL: process.env.SMTP_URL ?? `smtp://127.0.0.1:${SMTP_PORT}` },
+  },
+  {
+    name: 'preview',
+    command: `expo start dev/preview --port ${PREVIEW_PORT}`,
+    env: { EXPO_PUBLIC_API_URL: serverUrl, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  },
+]);
 result.catch(() => {
   process.exitCode = 1;
 });
