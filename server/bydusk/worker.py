@@ -1,14 +1,14 @@
 """The background tasks of every server process: enqueue what is due, then send it."""
 
 import asyncio
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Iterable, Iterator
 from contextlib import AsyncExitStack, asynccontextmanager, contextmanager
 from datetime import timedelta
 
 import structlog
 from apscheduler.schedulers.base import BaseScheduler
 from fastapi import FastAPI
-from sqlalchemy import event, text
+from sqlalchemy import RowMapping, event, text
 from sqlalchemy.orm import Session
 
 from bydusk.adapters import Adapters
@@ -39,24 +39,28 @@ OUTAGE_RECOVERY_PERIOD = timedelta(seconds=10)
 # outdated statistics can make the planner scan the table.
 DUE_WORK_QUERY = text("""
     SELECT
-        LEAST(
-            (SELECT min(deadline_at) FROM trips WHERE state = 'active'),
-            (SELECT min(next_notice_at) FROM trips),
-            (SELECT min(reminder_at) FROM trips)
-        ) <= :now AS has_due_trips,
-        (
-            SELECT min(next_attempt_at) FROM deliveries WHERE status = 'queued'
-        ) <= :now AS has_due_deliveries
+        (SELECT min(deadline_at) FROM trips WHERE state = 'active') <= :now AS deadlines,
+        (SELECT min(next_notice_at) FROM trips) <= :now AS repeats,
+        (SELECT min(reminder_at) FROM trips) <= :now AS reminders,
+        (SELECT min(next_attempt_at) FROM deliveries WHERE status = 'queued') <= :now AS deliveries
 """)
+# By column of DUE_WORK_QUERY, in order of execution.
+ENQUEUE_STEPS = {
+    "deadlines": mark_overdue_trips,
+    "repeats": enqueue_due_repeats,
+    "reminders": enqueue_due_reminders,
+}
 
 logger = structlog.get_logger()
 
 
-def enqueue_due_notices(session_factory: SessionFactory) -> None:
+def enqueue_due_notices(
+    session_factory: SessionFactory, step_names: Iterable[str] = ENQUEUE_STEPS
+) -> None:
     # Separate transactions: an error in a later step must not roll back an overdue notice.
-    for run_step in (mark_overdue_trips, enqueue_due_repeats, enqueue_due_reminders):
+    for step_name in step_names:
         with session_factory.begin() as session:
-            run_step(session)
+            ENQUEUE_STEPS[step_name](session)
 
 
 class Worker:
@@ -73,11 +77,11 @@ class Worker:
         ]
 
     async def run_iteration(self) -> None:
-        has_due_trips, has_due_deliveries = await asyncio.to_thread(self._find_due_work)
-        if has_due_deliveries:
+        is_due = await asyncio.to_thread(self._find_due_work)
+        if is_due["deliveries"]:
             self._wake_dispatchers()
-        if has_due_trips:
-            await asyncio.to_thread(enqueue_due_notices, self._session_factory)
+        if step_names := [name for name in ENQUEUE_STEPS if is_due[name]]:
+            await asyncio.to_thread(enqueue_due_notices, self._session_factory, step_names)
 
     def can_take_over_leases(self) -> bool:
         error_at = self.main_loop.last_error_at
@@ -115,10 +119,9 @@ class Worker:
                 )
             )
 
-    def _find_due_work(self) -> tuple[bool, bool]:
+    def _find_due_work(self) -> RowMapping:
         with self._session_factory() as session:
-            row = session.execute(DUE_WORK_QUERY, {"now": get_current_time()}).one()
-        return bool(row.has_due_trips), bool(row.has_due_deliveries)
+            return session.execute(DUE_WORK_QUERY, {"now": get_current_time()}).mappings().one()
 
     def _wake_dispatchers(self) -> None:
         for dispatcher in self.dispatchers:
