@@ -33,22 +33,25 @@ INSERT_POSITIONS_STATEMENT = text("""
 """)
 # Counting takes half as long as an OFFSET from the newest position.
 DELETE_EXCESS_STATEMENT = text("""
-    DELETE FROM positions WHERE trip_id = :trip_id AND recorded_at = ANY(ARRAY(
-        SELECT recorded_at FROM positions WHERE trip_id = :trip_id ORDER BY recorded_at
-        LIMIT (SELECT greatest(count(*) - :max_count, 0) FROM positions WHERE trip_id = :trip_id)
-    ))
-""")
-# Indexing into arrays needs one scan; row_number() would need a second one for the row count.
-TRACK_QUERY = text("""
-    WITH track AS (
-        SELECT array_agg(lat) AS lats, array_agg(lon) AS lons, count(*) - 1 AS last_index,
-            least(count(*), :max_count) - 1 AS last_sample
-        FROM (SELECT lat, lon FROM positions WHERE trip_id = :trip_id ORDER BY recorded_at) AS rows
+    DELETE FROM positions WHERE trip_id = :trip_id AND recorded_at < (
+        SELECT recorded_at FROM positions WHERE trip_id = :trip_id ORDER BY recorded_at LIMIT 1
+        OFFSET (SELECT greatest(count(*) - :max_count, 0) FROM positions WHERE trip_id = :trip_id)
     )
-    SELECT lats[1 + index], lons[1 + index]
-    FROM track, generate_series(0, last_sample) AS sample,
-        LATERAL (SELECT sample * last_index / greatest(last_sample, 1) AS index) AS indexes
-    ORDER BY sample
+""")
+# percentile_disc sorts only the timestamps. LIMIT forces one index lookup for each sample.
+TRACK_QUERY = text("""
+    SELECT CAST(coalesce(json_agg(points ORDER BY sampled_at), '[]') AS text)
+    FROM (
+        SELECT DISTINCT unnest(
+            percentile_disc(ARRAY(
+                SELECT index / CAST(:last_index AS float8)
+                FROM generate_series(0, :last_index) AS index
+            )) WITHIN GROUP (ORDER BY recorded_at)
+        ) AS sampled_at
+        FROM positions WHERE trip_id = :trip_id
+    ) AS samples, LATERAL (
+        SELECT lat, lon FROM positions WHERE trip_id = :trip_id AND recorded_at = sampled_at LIMIT 1
+    ) AS points
 """)
 TRACK_ADAPTER = TypeAdapter(list[TrackPoint])
 
@@ -89,5 +92,5 @@ def get_last_position(session: Session, trip_id: UUID) -> PositionReport | None:
 
 def get_track(session: Session, trip_id: UUID) -> list[TrackPoint]:
     """Return evenly spaced positions, oldest first, including the first and the last."""
-    rows = session.execute(TRACK_QUERY, {"trip_id": trip_id, "max_count": MAX_TRACK_POINT_COUNT})
-    return TRACK_ADAPTER.validate_python([{"lat": lat, "lon": lon} for lat, lon in rows.all()])
+    parameters = {"trip_id": trip_id, "last_index": MAX_TRACK_POINT_COUNT - 1}
+    return TRACK_ADAPTER.validate_json(session.scalars(TRACK_QUERY, parameters).one())
