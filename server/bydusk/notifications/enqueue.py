@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ARRAY, ColumnElement, any_, bindparam, func, insert, select, update
 from sqlalchemy.orm import Session
 
+from bydusk.database import match_any
 from bydusk.models import Channel, ContactLink, Delivery, DeliveryStatus, NoticeKind, Trip
 from bydusk.notifications.queries import (
     find_push_contact_link_ids,
@@ -55,14 +56,8 @@ INSERT_STATEMENT = (
     .from_select(["id", *INSERTED_COLUMNS], select(func.gen_random_uuid(), *UNNESTED_ARRAYS))
     .execution_options(dml_strategy="raw")
 )
-CANCEL_STATEMENT = (
-    update(Delivery)
-    .where(Delivery.status == DeliveryStatus.QUEUED)
-    .values(status=DeliveryStatus.CANCELLED)
-    .execution_options(synchronize_session=False)
-)
-CANCEL_OUTDATED_STATEMENT = CANCEL_STATEMENT.where(
-    Delivery.trip_id == any_(bindparam("trip_ids")), IS_OUTDATED
+QUEUED_IDS_QUERY = select(Delivery.id).where(
+    Delivery.trip_id == any_(bindparam("trip_ids")), Delivery.status == DeliveryStatus.QUEUED
 )
 
 
@@ -151,8 +146,15 @@ def cancel_queued_deliveries(
 
 def cancel_outdated_deliveries(session: Session, trip_ids: Iterable[UUID]) -> None:
     """Cancel the queued deliveries that are untrue in the trips' current states."""
-    session.execute(CANCEL_OUTDATED_STATEMENT, {"trip_ids": list(trip_ids)})
+    # Usually none is queued, and planning IS_OUTDATED takes longer than this query.
+    if queued_ids := session.scalars(QUEUED_IDS_QUERY, {"trip_ids": list(trip_ids)}).all():
+        cancel_deliveries(session, match_any(Delivery.id, queued_ids), IS_OUTDATED)
 
 
 def cancel_deliveries(session: Session, *conditions: ColumnElement[bool]) -> None:
-    session.execute(CANCEL_STATEMENT.where(*conditions))
+    session.execute(
+        update(Delivery)
+        .where(Delivery.status == DeliveryStatus.QUEUED, *conditions)
+        .values(status=DeliveryStatus.CANCELLED)
+        .execution_options(synchronize_session=False)
+    )

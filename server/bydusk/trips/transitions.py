@@ -55,8 +55,8 @@ def mark_overdue_trips(session: Session) -> int:
         )
     )
     event_ids = events.record_system_events(session, trip_ids, EventKind.OVERDUE_SENT)
-    notices.enqueue_alerts(session, trip_ids, NoticeKind.OVERDUE, event_ids)
     cancel_outdated_deliveries(session, trip_ids)
+    notices.enqueue_alerts(session, trip_ids, NoticeKind.OVERDUE, event_ids)
     return len(trip_ids)
 
 
