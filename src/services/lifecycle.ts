@@ -46,11 +46,11 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
   let isBackgroundTaskEnabled: boolean | null = null;
   let isRestored = false;
 
+  const isSyncNeeded = (): boolean =>
+    stores.currentTrip.getState().trip?.isInProgress === true || sync.hasUnsentData();
   const updateWidget = createWidgetTask(context);
   const updateBackgroundTask = createSerialTask(async () => {
-    const { trip } = stores.currentTrip.getState();
-    const isEnabled =
-      trip?.isInProgress === true || sync.hasUnsentData() || getWidgetWeather(context) !== null;
+    const isEnabled = isSyncNeeded() || getWidgetWeather(context) !== null;
     if (isEnabled !== isBackgroundTaskEnabled) await adapters.backgroundTask.setEnabled(isEnabled);
     isBackgroundTaskEnabled = isEnabled;
   }, reportError);
@@ -78,9 +78,7 @@ export function startLifecycle(context: ServiceContext, dependencies: Dependenci
   }
 
   async function runBackgroundTask(): Promise<void> {
-    await sync.flushQueues();
-    const isTripInProgress = stores.currentTrip.getState().trip?.isInProgress;
-    if (!isTripInProgress && getWidgetWeather(context)) await queryCache.prefetchWeather();
+    await (isSyncNeeded() ? sync.flushQueues() : queryCache.prefetchWeather());
   }
 
   function handleAppOpen(): void {

@@ -56,7 +56,7 @@ export interface QueryCache {
   clear(): Promise<void>;
   /** Fetches the stale queries that the app needs offline, whichever screens were opened. */
   prefetch(): Promise<void>;
-  /** Fetches the forecast at the most recently used start point, if it is stale. */
+  /** Fetches the forecast at the most recent cached start point, if it is stale. */
   prefetchWeather(): Promise<void>;
 }
 
@@ -65,7 +65,6 @@ export function createQueryCache(context: ServiceContext, queries: Queries): Que
   let removePersistedCache: (() => Promise<void>) | null = null;
 
   async function prefetchWeather(): Promise<void> {
-    await queryClient.prefetchQuery(queries.startPoints());
     const startPoint = queryClient.getQueryData(queries.startPoints().queryKey)?.[0];
     if (startPoint && stores.session.getState().user?.is_weather_enabled) {
       await queryClient.prefetchQuery(queries.weather(startPoint));
@@ -104,7 +103,7 @@ export function createQueryCache(context: ServiceContext, queries: Queries): Que
         queryClient.prefetchQuery(queries.contacts()),
         queryClient.prefetchQuery(queries.watching()),
         queryClient.prefetchInfiniteQuery(queries.history()),
-        prefetchWeather(),
+        queryClient.prefetchQuery(queries.startPoints()).then(prefetchWeather),
       ]);
     },
     prefetchWeather,

@@ -86,6 +86,17 @@ describe('the background task between trips', () => {
     expect(fakes.widgetBridge.state.weather.brief.tmax).toBe(21);
   });
 
+  it('sends no request while the forecast is fresh', async () => {
+    const { api, fakes } = await createBackgroundScenario();
+    await fakes.backgroundTask.run();
+    await advanceTo('12:15');
+    const expectedRequestCount = api.requests.length;
+
+    await fakes.backgroundTask.run();
+
+    expect(api.requests).toHaveLength(expectedRequestCount);
+  });
+
   it('does not use location', async () => {
     const { fakes } = await createBackgroundScenario();
     const startUpdates = jest.spyOn(fakes.location, 'startUpdates');
