@@ -1,6 +1,10 @@
 import type { TripResponse } from '@/types/api.generated';
 import type { CommandOutcome, CommandPayload, TripCommand, TripRecord } from '@/types/trip';
-import { buildStartRequest, isExtensionCommand } from '@/utils/tripCommands';
+import {
+  buildStartRequest,
+  isExtensionCommand,
+  removeConfirmedCommand,
+} from '@/utils/tripCommands';
 import { describeConfirmedTrip, REJECTION_TITLES } from '@/utils/tripMessages';
 
 import { type ApiError, getErrorMessage, isRejection, isServerError } from './apiError';
@@ -12,14 +16,18 @@ import {
 import type { ServiceContext } from './context';
 import { updateTripRecord } from './tripRecord';
 
+// With the flush's backoff, these attempts take about a minute.
+const MAX_BLOCKING_ERROR_COUNT = 5;
+
 type OutcomeListener = (outcome: CommandOutcome) => void;
 
 export interface CommandQueue {
   /** Calls `onOutcome` if the server confirms or rejects the command in this process. */
   enqueueCommand(tripId: string, payload: CommandPayload, onOutcome: OutcomeListener): void;
   /**
-   * Sends commands in order. Skips an extend or a check-in that gets a 5xx, leaving it queued, and
-   * resolves to the errors of those. Rejects at any other retryable failure.
+   * Sends commands in order, and rejects at a retryable failure. After a 5xx on an extend or a
+   * check-in, it first sends the later commands. Once such a command has failed more than
+   * MAX_BLOCKING_ERROR_COUNT times, it resolves to the errors instead, so that uploads can proceed.
    */
   sendCommands(signal: AbortSignal): Promise<ApiError[]>;
 }
@@ -27,20 +35,18 @@ export interface CommandQueue {
 export function createCommandQueue(context: ServiceContext): CommandQueue {
   const { adapters, endpoints, persistence, stores, reportError } = context;
   const outcomeListeners = new Map<string, OutcomeListener>();
+  const errorCountsByKey = new Map<string, number>();
+  const getErrorCount = (key: string): number => errorCountsByKey.get(key) ?? 0;
   const getCommands = (): TripCommand[] => stores.tripRecord.getState().commands;
 
   async function removeCommand(
-    command: TripCommand,
+    { idempotencyKey }: TripCommand,
     outcome: CommandOutcome,
     changes: Partial<TripRecord>,
   ): Promise<void> {
-    const { idempotencyKey } = command;
-    const commandIndex = getCommands().findIndex((item) => item.idempotencyKey === idempotencyKey);
-    // Earlier commands are skipped extensions. A confirmed start or end means that their trip is over.
-    const keepsEarlier = outcome.status !== 'confirmed' || isExtensionCommand(command);
-    const commands = getCommands().filter((_item, index) =>
-      keepsEarlier ? index !== commandIndex : index > commandIndex,
-    );
+    const commands = changes.snapshot
+      ? removeConfirmedCommand(getCommands(), idempotencyKey, changes.snapshot)
+      : getCommands().filter((command) => command.idempotencyKey !== idempotencyKey);
     await updateTripRecord(context, { ...changes, commands });
     if (commands.length === 0) {
       await adapters.notifier.cancel(STATUS_NOTIFICATION_ID).catch(reportError);
@@ -105,12 +111,18 @@ export function createCommandQueue(context: ServiceContext): CommandQueue {
           } catch (error) {
             if (!isServerError(error) || !isExtensionCommand(command)) throw error;
             errorsByKey.set(command.idempotencyKey, error);
+            errorCountsByKey.set(command.idempotencyKey, getErrorCount(command.idempotencyKey) + 1);
           }
         }
       } finally {
         stores.sync.setState({ isSending: false });
       }
-      return getCommands().flatMap(({ idempotencyKey }) => errorsByKey.get(idempotencyKey) ?? []);
+      return getCommands().flatMap(({ idempotencyKey }) => {
+        const error = errorsByKey.get(idempotencyKey);
+        // A slow upload would delay the retry, possibly past the deadline.
+        if (error && getErrorCount(idempotencyKey) <= MAX_BLOCKING_ERROR_COUNT) throw error;
+        return error ?? [];
+      });
     },
   };
 }

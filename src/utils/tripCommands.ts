@@ -1,5 +1,5 @@
 import { CHECK_IN_EXTENSION_MS } from '@/constants/trip';
-import type { CreateTripRequest } from '@/types/api.generated';
+import type { CreateTripRequest, TripResponse } from '@/types/api.generated';
 import type { EndCommand, StartCommand, TripCommand } from '@/types/trip';
 
 export function isStartCommand(command: TripCommand): command is StartCommand {
@@ -23,6 +23,25 @@ export function getRequestedReturnAtMs(returnAt: string, commands: TripCommand[]
     return Date.parse(command.body.checked_in_at) + CHECK_IN_EXTENSION_MS;
   });
   return Math.max(Date.parse(returnAt), ...requestedTimes);
+}
+
+/**
+ * Removes the command with `idempotencyKey`, whose response is `snapshot`. The commands before it
+ * are extensions that got a 5xx, and remain only if they would still move that trip's return time.
+ */
+export function removeConfirmedCommand(
+  queue: TripCommand[],
+  idempotencyKey: string,
+  snapshot: TripResponse,
+): TripCommand[] {
+  const confirmedIndex = queue.findIndex((command) => command.idempotencyKey === idempotencyKey);
+  const canMoveReturnTime = (command: TripCommand): boolean =>
+    command.tripId === snapshot.id &&
+    snapshot.ended_at === null &&
+    getRequestedReturnAtMs(snapshot.return_at, [command]) > Date.parse(snapshot.return_at);
+  return queue.filter((command, index) =>
+    index < confirmedIndex ? canMoveReturnTime(command) : index > confirmedIndex,
+  );
 }
 
 /** Merges later commands into a start, so that a late start alerts no one before they arrive. */
