@@ -39,12 +39,13 @@ DELETE_EXCESS_STATEMENT = text("""
     )
 """)
 # percentile_disc sorts only the timestamps. LIMIT forces one index lookup for each sample.
+# Subtracting 1e-6 keeps a rounding error from skipping a row.
 TRACK_QUERY = text("""
     SELECT CAST(coalesce(json_agg(points ORDER BY sampled_at), '[]') AS text)
     FROM (
         SELECT DISTINCT unnest(
             percentile_disc(ARRAY(
-                SELECT index / CAST(:last_index AS float8)
+                SELECT greatest(index - 1e-6, 0) / CAST(:last_index AS float8)
                 FROM generate_series(0, :last_index) AS index
             )) WITHIN GROUP (ORDER BY recorded_at)
         ) AS sampled_at

@@ -138,7 +138,7 @@ def test_newest_20000_positions_are_kept(session, maya, trip_id):
     assert oldest_time == get_current_time() - timedelta(seconds=19_998)
 
 
-@pytest.mark.parametrize("position_count", [0, 1, 2, 200])
+@pytest.mark.parametrize("position_count", [0, 1, 2, 199, 200])
 def test_short_track_has_every_position(session, maya, trip_id, position_count):
     insert_track(session, trip_id, position_count)
 
