@@ -26,6 +26,7 @@ PUBLISH_TRIP_CHANGES_STATEMENT = text(f"""
         SELECT '{WATCHING_CHANNEL}', contact_user_id
         FROM trip_contacts JOIN contact_links ON contact_links.id = contact_link_id
         WHERE trip_id = ANY(:trip_ids) AND revoked_at IS NULL AND contact_user_id IS NOT NULL
+            AND contact_links.state = 'accepted'
     ) AS changes (channel, id)
 """)
 

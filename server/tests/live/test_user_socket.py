@@ -1,7 +1,12 @@
 import pytest
 
 from bydusk.models import ContactState
-from tests.factories import create_auth_headers, insert_contact_link, insert_user
+from tests.factories import (
+    create_auth_headers,
+    insert_contact_link,
+    insert_ended_trips,
+    insert_user,
+)
 from tests.live.support import receive_close_code, receive_json
 
 
@@ -39,6 +44,20 @@ def test_contact_with_an_account_hears_of_a_trip_change(open_user_socket, sessio
     maya.end_trip(trip.id)
 
     assert receive_json(socket) == {"topic": "watching"}
+
+
+def test_removed_contact_does_not_hear_of_an_expired_trip(
+    open_user_socket, session, maya, sam, accept_new_invite
+):
+    sam.contact_user = insert_user(session, "Sam")
+    expired_trip = insert_ended_trips(session, maya.user, [sam], trip_count=8)[-1]
+    maya.remove_contact(sam).raise_for_status()
+    socket = open_user_socket(create_auth_headers(session, sam.contact_user))
+
+    maya.delete_trip(expired_trip.id).raise_for_status()
+    accept_new_invite(sam.contact_user)
+
+    assert receive_json(socket) == {"topic": "contacts"}
 
 
 def test_unrelated_user_hears_only_of_their_own_changes(
