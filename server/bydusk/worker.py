@@ -39,16 +39,18 @@ OUTAGE_RECOVERY_PERIOD = timedelta(seconds=10)
 # outdated statistics can make the planner scan the table.
 DUE_WORK_QUERY = text("""
     SELECT
-        (SELECT min(deadline_at) FROM trips WHERE state = 'active') <= :now AS deadlines,
-        (SELECT min(next_notice_at) FROM trips) <= :now AS repeats,
-        (SELECT min(reminder_at) FROM trips) <= :now AS reminders,
-        (SELECT min(next_attempt_at) FROM deliveries WHERE status = 'queued') <= :now AS deliveries
+        (SELECT min(deadline_at) FROM trips WHERE state = 'active') <= :now AS has_due_deadlines,
+        (SELECT min(next_notice_at) FROM trips) <= :now AS has_due_repeats,
+        (SELECT min(reminder_at) FROM trips) <= :now AS has_due_reminders,
+        (
+            SELECT min(next_attempt_at) FROM deliveries WHERE status = 'queued'
+        ) <= :now AS has_due_deliveries
 """)
 # By column of DUE_WORK_QUERY, in order of execution.
 ENQUEUE_STEPS = {
-    "deadlines": mark_overdue_trips,
-    "repeats": enqueue_due_repeats,
-    "reminders": enqueue_due_reminders,
+    "has_due_deadlines": mark_overdue_trips,
+    "has_due_repeats": enqueue_due_repeats,
+    "has_due_reminders": enqueue_due_reminders,
 }
 
 logger = structlog.get_logger()
@@ -77,10 +79,10 @@ class Worker:
         ]
 
     async def run_iteration(self) -> None:
-        is_due = await asyncio.to_thread(self._find_due_work)
-        if is_due["deliveries"]:
+        due_work = await asyncio.to_thread(self._find_due_work)
+        if due_work["has_due_deliveries"]:
             self._wake_dispatchers()
-        if step_names := [name for name in ENQUEUE_STEPS if is_due[name]]:
+        if step_names := [name for name in ENQUEUE_STEPS if due_work[name]]:
             await asyncio.to_thread(enqueue_due_notices, self._session_factory, step_names)
 
     def can_take_over_leases(self) -> bool:

@@ -26,15 +26,15 @@ def detach_account_notices(
     trip gets an ACCOUNT_DELETED notice for the contacts who were alerted.
     """
     link_ids = select(ContactLink.id).where(ContactLink.owner_id == owner_id)
-    is_to_contact = Delivery.contact_link_id.in_(link_ids)
+    is_contact_delivery = Delivery.contact_link_id.in_(link_ids)
     # Without contact_link_id, IS_OUTDATED can no longer be evaluated at send time.
-    cancel_deliveries(session, is_to_contact, IS_OUTDATED)
+    cancel_deliveries(session, is_contact_delivery, IS_OUTDATED)
     running_trips = [trip for trip in trips if trip.state in RUNNING_STATES]
     enqueue_notices(session, [create_account_deleted_notice(trip) for trip in running_trips])
     detach_trip_notices(session, settings, trips)
     session.execute(
         update(Delivery)
-        .where(is_to_contact, IS_DETACHED, Delivery.status == DeliveryStatus.QUEUED)
+        .where(is_contact_delivery, IS_DETACHED, Delivery.status == DeliveryStatus.QUEUED)
         .values(contact_link_id=None)
     )
 

@@ -73,7 +73,7 @@ def test_removed_contact_is_not_listed_on_expired_trip(session, maya, sam, dad):
     assert [contact["contact_name"] for contact in contacts] == ["Dad"]
 
 
-def test_removal_outlasts_a_clock_that_is_set_back(client, session, maya, sam, set_time):
+def test_removed_contact_gets_404_after_clock_rollback(client, session, maya, sam, set_time):
     expired_trip = insert_ended_trips(session, maya.user, [sam], trip_count=8)[-1]
     maya.remove_contact(sam)
 
