@@ -16,7 +16,7 @@ from bydusk.notifications.queries import (
     get_user_channels,
     list_channels,
 )
-from bydusk.notifications.validity import IS_DETACHED, IS_OUTDATED
+from bydusk.notifications.validity import IS_DETACHED, IS_OPT_OUT, IS_OUTDATED
 
 # Key in Session.info. The worker wakes when a session that has it commits.
 HAS_NEW_DELIVERIES = "has_new_deliveries"
@@ -138,7 +138,7 @@ def cancel_queued_deliveries(
         conditions.append(Delivery.trip_id == trip_id)
     if contact_link_id is not None:
         conditions.append(Delivery.contact_link_id == contact_link_id)
-        conditions.append(Delivery.kind != NoticeKind.CONTACT_OPTED_OUT)
+        conditions.append(~IS_OPT_OUT)
     if kinds is not None:
         conditions.append(Delivery.kind.in_(kinds))
     cancel_deliveries(session, *conditions)

@@ -50,9 +50,13 @@ def list_channels(has_email: bool, has_push: bool) -> list[Channel]:
     return [channel for channel, is_available in availability.items() if is_available]
 
 
+def list_user_channels(session: Session, has_email: bool, has_device: bool) -> list[Channel]:
+    return list_channels(has_email, has_push=has_device and is_push_enabled(session))
+
+
 def get_user_channels(session: Session, user_id: UUID) -> list[Channel]:
     has_email, has_device = session.execute(USER_CHANNELS_QUERY, {"user_id": user_id}).one()
-    return list_channels(has_email, has_push=has_device and is_push_enabled(session))
+    return list_user_channels(session, has_email, has_device)
 
 
 def get_owner_channels(session: Session, trip_ids: list[UUID]) -> dict[UUID, list[Channel]]:
@@ -61,7 +65,7 @@ def get_owner_channels(session: Session, trip_ids: list[UUID]) -> dict[UUID, lis
         return {}
     rows = session.execute(OWNER_CHANNELS_QUERY, {"trip_ids": trip_ids})
     return {
-        trip_id: list_channels(has_email, has_push=has_device and is_push_enabled(session))
+        trip_id: list_user_channels(session, has_email, has_device)
         for trip_id, has_email, has_device in rows
     }
 

@@ -1,6 +1,6 @@
 """SQL conditions under which a queued delivery must no longer be sent."""
 
-from sqlalchemy import and_, case, exists, or_
+from sqlalchemy import ColumnElement, Exists, and_, case, exists, or_
 
 from bydusk.models import (
     RUNNING_STATES,
@@ -62,27 +62,27 @@ IS_CONTACT_REVOKED = exists().where(
 
 IS_ACCESS_REVOKED = and_(~IS_OPT_OUT, IS_CONTACT_REVOKED)
 
+
+def build_link_condition(condition: ColumnElement[bool]) -> Exists:
+    """Return whether the delivery has a contact link, and that link meets `condition`."""
+    return exists().where(ContactLink.id == Delivery.contact_link_id, condition)
+
+
 # Accepting again does not restore access to a running trip; the owner has to add the contact.
 IS_OPT_OUT_WITHDRAWN = and_(
     IS_OPT_OUT,
     ~IS_CONTACT_REVOKED,
-    exists().where(
-        ContactLink.id == Delivery.contact_link_id, ContactLink.state == ContactState.ACCEPTED
-    ),
+    build_link_condition(ContactLink.state == ContactState.ACCEPTED),
 )
 IS_INVITE_CLOSED = and_(
     Delivery.kind == NoticeKind.INVITE,
-    exists().where(
-        ContactLink.id == Delivery.contact_link_id, ContactLink.state != ContactState.INVITED
-    ),
+    build_link_condition(ContactLink.state != ContactState.INVITED),
 )
 # A closing notice whose trip has been deleted.
 IS_DETACHED = Delivery.rendered_message.is_not(None)
 IS_DETACHED_RECIPIENT_REVOKED = and_(
     IS_DETACHED,
-    exists().where(
-        ContactLink.id == Delivery.contact_link_id, ContactLink.state != ContactState.ACCEPTED
-    ),
+    build_link_condition(ContactLink.state != ContactState.ACCEPTED),
 )
 IS_OUTDATED = or_(
     IS_UNTRUE,
