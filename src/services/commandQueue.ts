@@ -91,6 +91,22 @@ export function createCommandQueue(context: ServiceContext): CommandQueue {
     }
   }
 
+  /** Resolves to the error if later commands may overtake `command`, and to null if it was removed. */
+  async function attemptCommand(
+    command: TripCommand,
+    signal: AbortSignal,
+  ): Promise<ApiError | null> {
+    try {
+      await sendCommand(command, signal);
+      stores.sync.setState({ hasFailed: false });
+      return null;
+    } catch (error) {
+      if (!isServerError(error) || !isExtensionCommand(command)) throw error;
+      errorCountsByKey.set(command.idempotencyKey, getErrorCount(command.idempotencyKey) + 1);
+      return error;
+    }
+  }
+
   return {
     enqueueCommand(tripId, payload, onOutcome) {
       const idempotencyKey = adapters.system.createUuid();
@@ -105,14 +121,8 @@ export function createCommandQueue(context: ServiceContext): CommandQueue {
       try {
         for (let command = getNextCommand(); command; command = getNextCommand()) {
           stores.sync.setState({ isSending: true });
-          try {
-            await sendCommand(command, signal);
-            stores.sync.setState({ hasFailed: false });
-          } catch (error) {
-            if (!isServerError(error) || !isExtensionCommand(command)) throw error;
-            errorsByKey.set(command.idempotencyKey, error);
-            errorCountsByKey.set(command.idempotencyKey, getErrorCount(command.idempotencyKey) + 1);
-          }
+          const error = await attemptCommand(command, signal);
+          if (error) errorsByKey.set(command.idempotencyKey, error);
         }
       } finally {
         stores.sync.setState({ isSending: false });
