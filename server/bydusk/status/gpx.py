@@ -33,7 +33,7 @@ TRACK_POINTS_QUERY = text("""
 """)
 
 
-def format_time(instant: datetime) -> str:
+def format_gpx_time(instant: datetime) -> str:
     return f"{instant.astimezone(UTC):%Y-%m-%dT%H:%M:%S.%fZ}"
 
 
@@ -44,6 +44,6 @@ def build_gpx_document(session: Session, trip: Trip) -> str:
         trip=trip,
         waypoints={"Last position": last, "Last precise position": last_precise},
         track_points=Markup(session.scalar(TRACK_POINTS_QUERY, {"trip_id": trip.id})),
-        format_time=format_time,
+        format_gpx_time=format_gpx_time,
         describe_accuracy=describe_accuracy,
     )

@@ -40,7 +40,7 @@ it('starts with a warning if notifications are refused', async () => {
   expect(screen.getByText('Reminders will not show')).toBeVisible();
 });
 
-it('does not promise an alert in that warning while the start is unsent', async () => {
+it('does not promise an alert in the notifications warning while the start is unsent', async () => {
   const { fakes } = await renderPrimer();
   fakes.notifier.setState({ promptAnswer: 'denied' });
   await act(async () => fakes.network.setOnline(false));
